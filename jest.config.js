@@ -1,0 +1,45 @@
+const onNode = name => ({
+  displayName: name,
+  testEnvironment: 'node',
+  roots: [`<rootDir>/test/${name}`],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
+});
+
+const shippedAsSource = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    onNode('unit'),
+    onNode('rules'),
+    onNode('functions'),
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/test/app'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!(${shippedAsSource.join('|')})/)`],
+    },
+  ],
+};
