@@ -9,3 +9,8 @@ export function toAsciiDigits(text: string): string {
     .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
     .replace(/[౦-౯]/g, digit => String(digit.charCodeAt(0) - TELUGU_ZERO));
 }
+
+/** An identifier without the spaces, dashes, stops and brackets that people break it up with. */
+export function withoutSeparators(text: string): string {
+  return toAsciiDigits(text).replace(/[\s().\u2010-\u2015\u2212-]/g, '');
+}
