@@ -1,0 +1,12 @@
+import type { InferType } from 'yup';
+import { accountCalls } from './accountCalls';
+import { listingCalls } from './listingCalls';
+
+export const FUNCTIONS_REGION = 'asia-south1';
+
+/** Every callable function, as both the app and the server know it. */
+export const CALLS = { ...accountCalls, ...listingCalls };
+
+export type CallName = keyof typeof CALLS;
+export type CallInput<Name extends CallName> = InferType<(typeof CALLS)[Name]['input']>;
+export type CallResult<Name extends CallName> = Exclude<(typeof CALLS)[Name]['result'], undefined>;

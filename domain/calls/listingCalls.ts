@@ -1,0 +1,28 @@
+import { number, object } from 'yup';
+import { choiceField, idField } from '../fields';
+import { WITHDRAW_REASONS } from '../listing/lifecycle';
+import { reviewSchema } from '../listing/review';
+import { submissionSchema } from '../listing/submission';
+import { defineCall, returns } from './defineCall';
+
+export const listingCalls = {
+  /** Submits a new listing, or saves an edit. Sending the same content again changes nothing. */
+  submitListing: defineCall({
+    access: 'verifiedSeller',
+    input: submissionSchema.shape({ listingId: idField() }),
+    result: returns<{ status: 'pending' | 'live' }>(),
+    perHour: 120,
+  }),
+  withdrawListing: defineCall({
+    access: 'member',
+    input: object({ listingId: idField(), reason: choiceField(WITHDRAW_REASONS) }),
+    result: returns(),
+    perHour: 120,
+  }),
+  decideListing: defineCall({
+    access: 'reviewer',
+    input: reviewSchema.shape({ listingId: idField(), revision: number().required().integer() }),
+    result: returns<{ status: 'live' | 'rejected' }>(),
+    perHour: 600,
+  }),
+};

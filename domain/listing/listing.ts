@@ -1,0 +1,96 @@
+import type { Point } from '../geo';
+import { localityByName } from '../localities/localities';
+import { pricePerSqft } from '../money';
+import type { Millis } from '../time';
+import type { SellerKind } from '../user';
+import type { DetailField, ListingDetails } from './details';
+import type { ListingStatus, WithdrawReason } from './lifecycle';
+import type { Checks, Rejection } from './review';
+import type { MediaKind, PaperKind } from './submission';
+
+export type UploadState = 'local' | 'uploading' | 'done' | 'failed';
+
+/** A listing's own copy of one of its media, so that a card needs no second query. */
+export interface ListingMedia {
+  id: string;
+  kind: MediaKind;
+  storagePath: string;
+  thumbPath: string | null;
+  durationSec: number | null;
+}
+
+/** `listings/{listingId}/media/{id}` */
+export interface Media extends ListingMedia {
+  listingId: string;
+  order: number;
+  uploadState: UploadState;
+}
+
+/** `listings/{listingId}/papers/{id}` */
+export interface Paper {
+  id: string;
+  kind: PaperKind;
+  storagePath: string;
+  contentType: string;
+}
+
+/** The largest BHK that search tells apart: it stands for "5 or more". */
+export const TOP_BHK_BAND = 5;
+
+interface DerivedFields extends Point {
+  pricePerSqft: number;
+  bhkBand: number | null;
+}
+
+/** The fields that follow from the seller's details. */
+export function deriveFields(details: ListingDetails): DerivedFields {
+  const place = details.pin ?? localityByName(details.locality);
+  if (!place) throw new Error(`Unknown locality: ${details.locality}`);
+  return {
+    lat: place.lat,
+    lng: place.lng,
+    pricePerSqft: pricePerSqft(details.price, details.areaSqft),
+    bhkBand: details.bhk && Math.min(details.bhk, TOP_BHK_BAND),
+  };
+}
+
+interface ListingIdentity<Time> {
+  id: string;
+  sellerId: string;
+  createdAt: Time;
+  updatedAt: Time;
+}
+
+export type DraftDetails = { [Field in DetailField]: ListingDetails[Field] | null };
+
+/** `listings/{id}` until it is first submitted. The seller's app writes it. */
+export interface DraftListing<Time = Millis> extends ListingIdentity<Time>, DraftDetails {
+  status: 'draft';
+}
+
+/** `listings/{id}` from its first submission on. Only the server writes it. */
+export interface Listing<Time = Millis>
+  extends ListingIdentity<Time>, ListingDetails, DerivedFields {
+  status: Exclude<ListingStatus, 'draft'>;
+  /** Counts submissions. A decision names the one that the reviewer saw. */
+  revision: number;
+  sellerName: string;
+  sellerKind: SellerKind;
+  media: ListingMedia[];
+  /** The results for this revision, or null while it waits. */
+  checks: (Checks & { checkedAt: Time }) | null;
+  rejection: Rejection | null;
+  /** `rejection` in English. The app words `rejection` itself, in the reader's language. */
+  rejectReason: string | null;
+  withdrawReason: WithdrawReason | null;
+  viewCount: number;
+  enquiryCount: number;
+  submittedAt: Time;
+  /** When it first went live. "Newest" sorts by this, so an edit cannot bump a listing. */
+  publishedAt: Time | null;
+}
+
+export type SellerListing<Time = Millis> = DraftListing<Time> | Listing<Time>;
+
+export const coverOf = ({ media }: Pick<Listing, 'media'>): ListingMedia | undefined =>
+  media.find(item => item.kind === 'photo');

@@ -1,0 +1,10 @@
+/**
+ * Milliseconds since 1970. Stored entities take their time type as a parameter: Firestore holds
+ * timestamps, and the app turns them into numbers, which Redux can persist.
+ */
+export type Millis = number;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;

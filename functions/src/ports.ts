@@ -1,0 +1,37 @@
+import type { Visibility } from '../../domain/files';
+import type { Millis } from '../../domain/time';
+
+export interface SmsService {
+  /** `phone` is in E.164 form. Rejects if the message was not accepted for delivery. */
+  send(phone: string, text: string): Promise<void>;
+}
+
+/** What the store itself knows of a file. None of it may come from the uploader's say-so. */
+export interface StoredFile {
+  uploaderId: string;
+  visibility: Visibility;
+  contentType: string;
+  bytes: number;
+  /** Null for anything but a video. */
+  durationSec: number | null;
+  sha256: string;
+}
+
+/** The server's half of the media store. A stored file never changes. */
+export interface MediaStore {
+  /** Null if there is no such file. */
+  inspect(path: string): Promise<StoredFile | null>;
+  /** From now on the uploader can no longer remove the file. Safe to repeat. */
+  seal(path: string): Promise<void>;
+  /** An address that opens a private file for `lifetime` milliseconds. */
+  link(path: string, lifetime: number): Promise<string>;
+  /** Succeeds if the file is already gone. */
+  remove(path: string): Promise<void>;
+}
+
+/** What an entry point hands to `createBackend`. A feature whose vendor is absent says so. */
+export interface Ports {
+  now: () => Millis;
+  sms?: SmsService;
+  media?: MediaStore;
+}
