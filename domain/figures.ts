@@ -42,10 +42,11 @@ export function unitTable(
 }
 
 function readTerm(digits: string, word: string, units: UnitTable): Term | null {
-  const grouped = digits.replace(/ ?, ?| /g, ',');
+  const grouped = digits.replace(digits.includes(',') ? / ?, ?/g : / /g, ',');
   const key = spellingKey(word.replace(JOINER, ''));
   const unit = key === '' ? null : units.get(key);
-  if (unit === undefined || !WELL_GROUPED.test(grouped)) {
+  // The stop in "1 cr .5 l" could close the unit or open the next figure.
+  if (unit === undefined || word.endsWith(' .') || !WELL_GROUPED.test(grouped)) {
     return null;
   }
   return { figure: Number(grouped.replace(/,/g, '')), hasDecimals: grouped.includes('.'), unit };

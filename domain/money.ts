@@ -13,7 +13,7 @@ const UNITS = unitTable([
   { size: THOUSAND, spellings: ['k', 'thousand', 'thousands', 'hazar', 'hazaar', 'hajar', 'velu'] },
   { size: THOUSAND, spellings: ['हज़ार', 'వేలు', 'వేల', 'వెయ్యి', 'వేయి'] },
   { size: LAKH, spellings: ['l', 'lakh', 'lakhs', 'lac', 'lacs', 'lak', 'laks', 'lack', 'lacks'] },
-  { size: LAKH, spellings: ['laakh', 'laksha', 'lakshalu'] },
+  { size: LAKH, spellings: ['lkh', 'lkhs', 'laakh', 'laksha', 'lakshalu'] },
   { size: LAKH, spellings: ['लाख', 'లక్ష', 'లక్షా', 'లక్షలు', 'లక్షల'] },
   { size: MILLION, spellings: ['million', 'mn'] },
   { size: CRORE, spellings: ['cr', 'crs', 'crore', 'crores', 'karod', 'karor', 'koti', 'kotlu'] },

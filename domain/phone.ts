@@ -2,6 +2,7 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/
 import { withoutSeparators } from './digits';
 
 const MAX_LENGTH = 64;
+const INDIAN_MOBILE = /^\+91(\d{5})(\d{5})$/;
 
 /** Reads a mobile number into E.164. One typed without a country code is taken as Indian. */
 export function parseMobile(
@@ -23,5 +24,9 @@ export function parseMobile(
 }
 
 export function formatMobile(e164: string): string {
+  // The library groups a few mobile series, such as 7397, as if they were landlines.
+  if (INDIAN_MOBILE.test(e164)) {
+    return e164.replace(INDIAN_MOBILE, '+91 $1 $2');
+  }
   return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }
