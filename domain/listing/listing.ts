@@ -6,7 +6,7 @@ import type { SellerKind } from '../user';
 import type { DetailField, ListingDetails } from './details';
 import type { ListingStatus, WithdrawReason } from './lifecycle';
 import type { Checks, Rejection } from './review';
-import type { MediaKind, PaperKind } from './submission';
+import type { MediaKind, Ownership, PaperKind } from './submission';
 
 export type UploadState = 'local' | 'uploading' | 'done' | 'failed';
 
@@ -22,6 +22,7 @@ export interface ListingMedia {
 /** `listings/{listingId}/media/{id}` */
 export interface Media extends ListingMedia {
   listingId: string;
+  sellerId: string;
   order: number;
   uploadState: UploadState;
 }
@@ -29,9 +30,15 @@ export interface Media extends ListingMedia {
 /** `listings/{listingId}/papers/{id}` */
 export interface Paper {
   id: string;
+  sellerId: string;
   kind: PaperKind;
   storagePath: string;
   contentType: string;
+}
+
+/** `listings/{listingId}/private/ownership` */
+export interface StoredOwnership extends Ownership {
+  sellerId: string;
 }
 
 /** The largest BHK that search tells apart: it stands for "5 or more". */

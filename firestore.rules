@@ -1,0 +1,228 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. Cloud Functions bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // A token outlives its account and its role by up to an hour, so the user's document decides.
+    function account() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isMember() {
+      return request.auth != null && account().deletedAt == null;
+    }
+
+    function isUser(userId) {
+      return isMember() && request.auth.uid == userId;
+    }
+
+    function isReviewer() {
+      return isMember()
+        && request.auth.token.get('reviewer', false) == true
+        && 'reviewer' in account().roles;
+    }
+
+    function hasExactly(data, fields) {
+      return data.keys().toSet() == fields.toSet();
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isFilledText(value, maxLength) {
+      return isText(value, maxLength) && value.trim() != '';
+    }
+
+    function isTextOrNull(value, maxLength) {
+      return value == null || isText(value, maxLength);
+    }
+
+    function isCountOrNull(value, max) {
+      return value == null || (value is int && value >= 0 && value <= max);
+    }
+
+    // Comparing anything but a number is an error, which denies.
+    function isBetween(value, min, max) {
+      return value >= min && value <= max;
+    }
+
+    match /users/{userId} {
+      // A newcomer is signed in before the server has made the document.
+      allow get: if request.auth != null && request.auth.uid == userId
+        && (resource == null || resource.data.deletedAt == null);
+
+      allow update: if isUser(userId)
+        && changesOnly(['name', 'lang'])
+        && isFilledText(request.resource.data.name, 80)
+        && request.resource.data.lang in ['en', 'hi', 'te'];
+    }
+
+    match /sellerApplications/{userId} {
+      allow read: if isUser(userId) || isReviewer();
+    }
+
+    match /listings/{listingId} {
+      function listingPath() {
+        return /databases/$(database)/documents/listings/$(listingId);
+      }
+
+      function isOwnDraft(listing) {
+        return listing.sellerId == request.auth.uid && listing.status == 'draft';
+      }
+
+      function isSubmitted(listing) {
+        return listing.status in ['pending', 'live', 'rejected', 'withdrawn'];
+      }
+
+      function isPin(pin) {
+        return hasExactly(pin, ['lat', 'lng'])
+          && isBetween(pin.lat, -90, 90)
+          && isBetween(pin.lng, -180, 180);
+      }
+
+      function isBhkList(sizes) {
+        return sizes is list
+          && sizes.size() <= 12
+          && sizes.hasOnly([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+      }
+
+      // A draft may be unfinished. Whether it makes sense is checked when it is submitted.
+      function isWellFormedDraft(draft) {
+        return hasExactly(draft, [
+            'id', 'sellerId', 'status', 'createdAt', 'updatedAt',
+            'type', 'mode', 'isNewLaunch', 'locality', 'address', 'pin', 'areaSqft', 'price', 'bhk',
+            'reraId', 'builderName', 'possessionDate', 'configurations', 'deposit', 'furnishing',
+            'areaBasis', 'floor', 'ageYears', 'parking', 'facing', 'title', 'description'
+          ])
+          && isOwnDraft(draft)
+          && draft.id == listingId
+          // A first save that is sent again arrives as an update, with both times new.
+          && (draft.createdAt == request.time || draft.createdAt == resource.data.createdAt)
+          && draft.updatedAt == request.time
+          && draft.type in [null, 'apartment', 'villa', 'house', 'plot']
+          && draft.mode in [null, 'sale', 'rent']
+          && draft.isNewLaunch in [null, true, false]
+          && isTextOrNull(draft.locality, 100)
+          && isTextOrNull(draft.address, 200)
+          && (draft.pin == null || isPin(draft.pin))
+          && (draft.areaSqft == null || isBetween(draft.areaSqft, 0, 1000000))
+          && isCountOrNull(draft.price, 100000000000)
+          && isCountOrNull(draft.bhk, 12)
+          && isTextOrNull(draft.reraId, 64)
+          && isTextOrNull(draft.builderName, 80)
+          && isTextOrNull(draft.possessionDate, 10)
+          && (draft.configurations == null || isBhkList(draft.configurations))
+          && isCountOrNull(draft.deposit, 100000000000)
+          && draft.furnishing in [null, 'unfurnished', 'semi', 'furnished']
+          && draft.areaBasis in [null, 'carpet', 'builtUp', 'superBuiltUp']
+          && isCountOrNull(draft.floor, 99)
+          && isCountOrNull(draft.ageYears, 99)
+          && isCountOrNull(draft.parking, 99)
+          && draft.facing in [
+            null, 'east', 'west', 'north', 'south',
+            'northEast', 'northWest', 'southEast', 'southWest'
+          ]
+          && isTextOrNull(draft.title, 100)
+          && isTextOrNull(draft.description, 2000);
+      }
+
+      allow read: if (resource.data.status == 'live' && isMember())
+        || isUser(resource.data.sellerId)
+        || (isSubmitted(resource.data) && isReviewer());
+      allow create: if isMember() && isWellFormedDraft(request.resource.data);
+      allow update: if isMember()
+        && isOwnDraft(resource.data)
+        && isWellFormedDraft(request.resource.data);
+      // Deleting what is already gone succeeds, here and below, so that a retry does.
+      allow delete: if isMember() && (resource == null || isOwnDraft(resource.data));
+
+      // A listing's parts are its media, papers and ownership. They can outlive a deleted draft,
+      // whose id anyone may then take, so each names its seller, and a seller's query must too.
+      function mayReadPart() {
+        return isUser(resource.data.sellerId)
+          || (isReviewer() && isSubmitted(get(listingPath()).data));
+      }
+
+      // A batch may look up 20 documents. Every part looks up the same two, which count once.
+      function maySavePart() {
+        return isUser(request.resource.data.sellerId)
+          && (resource == null || resource.data.sellerId == request.auth.uid)
+          && isOwnDraft(getAfter(listingPath()).data);
+      }
+
+      function mayDeletePart() {
+        return isMember()
+          && (resource == null || resource.data.sellerId == request.auth.uid)
+          && (!existsAfter(listingPath()) || getAfter(listingPath()).data.status == 'draft');
+      }
+
+      match /media/{mediaId} {
+        function isWellFormedMedia(item) {
+          return hasExactly(item, [
+              'id', 'listingId', 'sellerId', 'kind', 'storagePath', 'thumbPath', 'durationSec',
+              'order', 'uploadState'
+            ])
+            && item.id == mediaId
+            && item.listingId == listingId
+            && item.kind in ['photo', 'video']
+            && isText(item.storagePath, 300)
+            && isTextOrNull(item.thumbPath, 300)
+            && isCountOrNull(item.durationSec, 180)
+            && item.order is int && isBetween(item.order, 0, 32)
+            && item.uploadState in ['local', 'uploading', 'done', 'failed'];
+        }
+
+        allow read: if mayReadPart();
+        allow create, update: if maySavePart() && isWellFormedMedia(request.resource.data);
+        allow delete: if mayDeletePart();
+      }
+
+      match /papers/{paperId} {
+        function isWellFormedPaper(paper) {
+          return hasExactly(paper, ['id', 'sellerId', 'kind', 'storagePath', 'contentType'])
+            && paper.id == paperId
+            && paper.kind in [
+              'saleDeed', 'earlierDeed', 'encumbranceCertificate', 'taxReceipt', 'approval',
+              'ownerAuthority', 'reraCertificate', 'developmentAgreement'
+            ]
+            && isText(paper.storagePath, 300)
+            && paper.contentType in ['image/jpeg', 'application/pdf'];
+        }
+
+        allow read: if mayReadPart();
+        allow create, update: if maySavePart() && isWellFormedPaper(request.resource.data);
+        allow delete: if mayDeletePart();
+      }
+
+      match /private/ownership {
+        function isWellFormedOwnership(ownership) {
+          return hasExactly(ownership, ['sellerId', 'ownerName', 'surveyNumber', 'doorNumber'])
+            && isText(ownership.ownerName, 160)
+            && isText(ownership.surveyNumber, 60)
+            && isText(ownership.doorNumber, 60);
+        }
+
+        allow get: if mayReadPart()
+          || (resource == null && isUser(get(listingPath()).data.sellerId));
+        allow create, update: if maySavePart() && isWellFormedOwnership(request.resource.data);
+        allow delete: if mayDeletePart();
+      }
+    }
+
+    match /verifications/{verificationId} {
+      allow read: if isReviewer();
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isReviewer();
+    }
+
+    // signInCodes, throttles and attachments have no rule: they are the server's alone.
+  }
+}
