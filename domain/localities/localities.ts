@@ -1,6 +1,9 @@
 import { distanceKm, type Point } from '../geo';
 import type { Language } from '../language';
 import { BEST_KNOWN } from './data/bestKnown';
+import { CITY } from './data/city';
+import { OUTSKIRTS } from './data/outskirts';
+import { SUBURBS } from './data/suburbs';
 
 export interface Locality extends Point {
   /** The English name. Listings store it, so it never changes. */
@@ -11,9 +14,12 @@ export interface Locality extends Point {
 }
 
 /** Best known first. */
-export const LOCALITIES: readonly Locality[] = [...BEST_KNOWN].map(
-  ([name, lat, lng, hi, te, ...aliases]) => ({ name, lat, lng, hi, te, aliases }),
-);
+export const LOCALITIES: readonly Locality[] = [
+  ...BEST_KNOWN,
+  ...SUBURBS,
+  ...CITY,
+  ...OUTSKIRTS,
+].map(([name, lat, lng, hi, te, ...aliases]) => ({ name, lat, lng, hi, te, aliases }));
 
 const BY_NAME = new Map(LOCALITIES.map(locality => [locality.name, locality]));
 

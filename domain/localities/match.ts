@@ -1,43 +1,36 @@
+import { isElsewhere } from './elsewhere';
 import type { Locality } from './localities';
-import { phoneticKey } from './phonetic';
-import { COST, replaceCost, soundDistance, type SoundDistance } from './soundDistance';
-import { spellingIndex } from './spellings';
+import { consonantsOf, phoneticKey } from './phonetic';
+import { soundDistance } from './soundDistance';
+import { spellingIndex, type Spelling } from './spellings';
 
-export interface NearMatch extends SoundDistance {
-  locality: Locality;
+function soleLocality(spellings: readonly Spelling[] = []): Locality | null {
+  const first = spellings[0]?.locality;
+  return first && spellings.every(({ locality }) => locality === first) ? first : null;
 }
 
-/** The spellings within `budget` of a phonetic key that begin with much the same sound. */
-export function nearMatches(key: string, budget: number): NearMatch[] {
-  const matches: NearMatch[] = [];
-  spellingIndex().byFirstSound.forEach((spellings, sound) => {
-    if (replaceCost(key.charAt(0), sound) === COST.different) return;
-    for (const { locality, key: known } of spellings) {
-      const distance = soundDistance(key, known, budget);
-      if (distance.start <= budget) matches.push({ locality, ...distance });
-    }
-  });
-  return matches;
+/** The locality whose name or alias sounds just like the whole phrase. */
+export function sameSoundingLocality(phrase: string): Locality | null {
+  return soleLocality(spellingIndex().byKey.get(phoneticKey(phrase)));
 }
 
-// Never enough for a different consonant, which is all that parts Mallapur from Mallampur.
-function confidentBudget({ length }: string): number {
+// One vowel is all that parts many short names: Koti and Kota, Kollur and Kallur.
+function vowelBudget({ length }: string): number {
   if (length < 7) return 0;
   if (length < 9) return 1;
   return length < 11 ? 2 : 3;
 }
 
-function soleLocality(matches: readonly { locality: Locality }[]): Locality | null {
-  const first = matches[0]?.locality;
-  return first && matches.every(({ locality }) => locality === first) ? first : null;
-}
-
-/** The one locality that the whole phrase names, or null if there is any doubt. */
+/**
+ * The one locality that the whole phrase names, or null if there is any doubt. It forgives vowels
+ * only, since another consonant often makes another place: Nacharam, Yacharam, Bacharam.
+ */
 export function matchLocality(phrase: string): Locality | null {
+  if (isElsewhere(phrase)) return null;
   const key = phoneticKey(phrase);
-  const sameSound = spellingIndex().byKey.get(key);
-  if (sameSound) return soleLocality(sameSound);
-  const budget = confidentBudget(key);
-  if (budget === 0) return null;
-  return soleLocality(nearMatches(key, budget).filter(({ whole }) => whole <= budget));
+  const { byKey, byConsonants } = spellingIndex();
+  const budget = vowelBudget(key);
+  const isClose = (known: Spelling): boolean =>
+    soundDistance(key, known.key, budget).whole <= budget;
+  return soleLocality(byKey.get(key) ?? byConsonants.get(consonantsOf(key))?.filter(isClose));
 }

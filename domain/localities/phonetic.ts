@@ -19,7 +19,8 @@ const SAME_SOUNDS: readonly (readonly [RegExp, string])[] = [
   [/x/g, 'ks'],
   [/z/g, 'j'],
   [/f/g, 'p'],
-  [/(?!^)h/g, ''],
+  [/([^aeiou])h+/g, '$1'],
+  [/(?!^)h(?![aeiouy])/g, ''],
   [/ee|y/g, 'i'],
   [/oo/g, 'u'],
   [/[ao](u|w(?![aeiou]))/g, 'o'],
@@ -28,10 +29,15 @@ const SAME_SOUNDS: readonly (readonly [RegExp, string])[] = [
   [/(\D)\1+/g, '$1'],
 ];
 
-/** One key for the spellings of a name that sound alike: Ameerpet, Amir Peth, अमीर्पेट. */
+/** One key for the spellings of a name that sound alike: Ameerpet, Amir Peth, అమీర్‌పేట్. */
 export function phoneticKey(text: string): string {
   return SAME_SOUNDS.reduce(
     (key, [spelling, sound]) => key.replace(spelling, sound),
     romanize(wordsOf(text).join('')),
   );
+}
+
+/** A phonetic key's first sound and its consonants, which misspellings mostly keep. */
+export function consonantsOf(key: string): string {
+  return key.replace(/(?!^)[aeiou]/g, '');
 }

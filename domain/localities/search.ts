@@ -1,14 +1,18 @@
-import { LOCALITIES, type Locality } from './localities';
-import { matchLocality, nearMatches } from './match';
+import { localityOfAddress, withoutUnfinishedFiller } from './address';
+import { isElsewhere } from './elsewhere';
+import type { Locality } from './localities';
+import { matchLocality } from './match';
 import { phoneticKey, wordsOf } from './phonetic';
+import { COST, replaceCost, soundDistance } from './soundDistance';
 import { spellingIndex, type Spelling } from './spellings';
 
 const MAX_TEXT_LENGTH = 200;
 const MIN_LOOSE_LETTERS = 3;
+const UNFINISHED_COST = 2;
 
 /** The locality that a name or an address confidently means. It never guesses. */
 export function resolveLocality(text: string): Locality | null {
-  return text.length > MAX_TEXT_LENGTH ? null : matchLocality(text.split(',')[0] ?? '');
+  return text.length > MAX_TEXT_LENGTH ? null : (matchLocality(text) ?? localityOfAddress(text));
 }
 
 interface Suggestion {
@@ -17,13 +21,16 @@ interface Suggestion {
   rank: number;
 }
 
+const RANK = { exact: 0, nameStart: 1, aliasStart: 2, sameSound: 3, laterWord: 4, soundStart: 5 };
+
 function completionRank(spelling: Spelling, letters: string, key: string): number | null {
-  if (spelling.letters === letters) return 0;
-  if (spelling.letters.startsWith(letters)) return spelling.isAlias ? 2 : 1;
+  if (spelling.letters === letters) return RANK.exact;
+  if (spelling.letters.startsWith(letters))
+    return spelling.isAlias ? RANK.aliasStart : RANK.nameStart;
   if (letters.length < MIN_LOOSE_LETTERS) return null;
-  if (spelling.key === key) return 3;
-  if (spelling.tails.some(tail => tail.startsWith(letters))) return 4;
-  return spelling.key.startsWith(key) ? 5 : null;
+  if (spelling.key === key) return RANK.sameSound;
+  if (spelling.tails.some(tail => tail.startsWith(letters))) return RANK.laterWord;
+  return spelling.key.startsWith(key) ? RANK.soundStart : null;
 }
 
 function completions(letters: string, key: string): Suggestion[] {
@@ -35,29 +42,46 @@ function completions(letters: string, key: string): Suggestion[] {
   return found;
 }
 
-function typoBudget({ length }: string): number {
+// Endings that all of India shares earn no slack, or Tilak Nagar would pass for Telecom Nagar.
+function typoBudget(key: string): number {
+  const { length } = key.replace(/(nagar|koloni|abad)$/, '');
   if (length < 6) return Math.max(0, length - 3);
   return length < 9 ? 4 : 5;
 }
 
-function corrections(text: string, key: string): Suggestion[] {
-  const resolved = resolveLocality(text);
-  if (resolved) return [{ locality: resolved, rank: 0 }];
+function corrections(key: string): Suggestion[] {
   const budget = typoBudget(key);
-  return nearMatches(key, budget)
-    .map(({ locality, whole, start }) => ({ locality, rank: Math.min(whole, start + 1) }))
-    .filter(({ rank }) => rank <= budget);
+  const found: Suggestion[] = [];
+  spellingIndex().byFirstSound.forEach((spellings, sound) => {
+    if (replaceCost(key.charAt(0), sound) === COST.different) return;
+    for (const { locality, key: known } of spellings) {
+      const { whole, start } = soundDistance(key, known, budget);
+      const rank = Math.min(whole, start + UNFINISHED_COST);
+      if (rank <= budget) found.push({ locality, rank });
+    }
+  });
+  return found;
+}
+
+function resolveUnfinished(text: string): Locality | null {
+  const finished = withoutUnfinishedFiller(text);
+  return finished === text ? null : resolveLocality(finished);
+}
+
+function suggestions(text: string): Suggestion[] {
+  const words = wordsOf(text);
+  if (words.length === 0) return [];
+  const key = phoneticKey(text);
+  const completed = completions(words.join(''), key);
+  if (isElsewhere(text)) return completed.filter(({ rank }) => rank === RANK.nameStart);
+  if (completed.length > 0) return completed;
+  const resolved = resolveLocality(text) ?? resolveUnfinished(text);
+  return resolved ? [{ locality: resolved, rank: 0 }] : corrections(key);
 }
 
 /** Suggestions for what has been typed so far, best first, in any of the three scripts. */
 export function searchLocalities(text: string, limit = 8): Locality[] {
   if (text.length > MAX_TEXT_LENGTH) return [];
-  const letters = wordsOf(text).join('');
-  if (!letters) return [];
-  const key = phoneticKey(text);
-  const completed = completions(letters, key);
-  const ranked = (completed.length > 0 ? completed : corrections(text, key)).sort(
-    (a, b) => a.rank - b.rank || LOCALITIES.indexOf(a.locality) - LOCALITIES.indexOf(b.locality),
-  );
+  const ranked = suggestions(text).sort((a, b) => a.rank - b.rank);
   return [...new Set(ranked.map(({ locality }) => locality))].slice(0, Math.max(0, limit));
 }

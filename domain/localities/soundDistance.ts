@@ -15,7 +15,7 @@ export function replaceCost(a: string, b: string): number {
 
 function gapCost(sound: string): number {
   if (sound === 'a') return COST.slight;
-  return VOWELS.includes(sound) ? COST.similar : COST.different;
+  return sound === 'h' || VOWELS.includes(sound) ? COST.similar : COST.different;
 }
 
 export interface SoundDistance {

@@ -1,19 +1,19 @@
 import { LOCALITIES, type Locality } from './localities';
-import { phoneticKey, wordsOf } from './phonetic';
+import { consonantsOf, phoneticKey, wordsOf } from './phonetic';
 
 /** One way to write a locality: its name in some language, or an alias. */
 export interface Spelling {
   locality: Locality;
   isAlias: boolean;
   letters: string;
-  /** The letters from each later word on: "hills" for Banjara Hills. */
+  /** A name's letters from each later word on: "hills" for Banjara Hills. */
   tails: string[];
   key: string;
 }
 
 function spell(locality: Locality, text: string, isAlias: boolean): Spelling {
   const words = wordsOf(text);
-  const tails = words.slice(1).map((_, at) => words.slice(at + 1).join(''));
+  const tails = isAlias ? [] : words.slice(1).map((_, at) => words.slice(at + 1).join(''));
   return { locality, isAlias, letters: words.join(''), tails, key: phoneticKey(text) };
 }
 
@@ -31,6 +31,7 @@ function groupBy(all: Spelling[], labelOf: (one: Spelling) => string): Map<strin
 interface SpellingIndex {
   all: readonly Spelling[];
   byKey: ReadonlyMap<string, readonly Spelling[]>;
+  byConsonants: ReadonlyMap<string, readonly Spelling[]>;
   byFirstSound: ReadonlyMap<string, readonly Spelling[]>;
 }
 
@@ -46,6 +47,7 @@ export function spellingIndex(): SpellingIndex {
     index = {
       all,
       byKey: groupBy(all, ({ key }) => key),
+      byConsonants: groupBy(all, ({ key }) => consonantsOf(key)),
       byFirstSound: groupBy(all, ({ key }) => key.charAt(0)),
     };
   }
