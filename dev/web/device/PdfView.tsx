@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import type { PdfViewProps } from '../../../src/services/device';
+
+export default function PdfView({ uri, label, onError }: PdfViewProps): ReactElement {
+  const sheetRef = useRef<HTMLDivElement>(null);
+  const fail = useEffectEvent(onError);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    if (!sheet) return;
+    const drawing = new AbortController();
+    import('./drawPdf')
+      .then(({ drawPdf }) => drawPdf(uri, sheet, drawing.signal))
+      .catch(() => {
+        if (!drawing.signal.aborted) fail();
+      });
+    return () => drawing.abort();
+  }, [uri]);
+
+  return <div ref={sheetRef} className="pdf" role="document" aria-label={label} tabIndex={0} />;
+}

@@ -1,0 +1,16 @@
+import type { Device } from '../../../src/services/device';
+import { createKeptFiles } from './keptFiles';
+import PdfView from './PdfView';
+import { pickers } from './pickers';
+
+const VIBRATIONS = { success: [20], warning: [20, 60, 20], error: [30, 50, 30, 50, 30] };
+
+export function createBrowserDevice(phoneName: string): Device {
+  return {
+    pickers,
+    files: createKeptFiles(phoneName),
+    // Safari and Firefox have no Vibration API.
+    vibrate: outcome => navigator.vibrate?.(VIBRATIONS[outcome]),
+    PdfView,
+  };
+}

@@ -1,0 +1,37 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { browserLocalPersistence } from 'firebase/auth';
+import App from '../../App';
+import type { Services } from '../../src/services/services';
+import { openEmulatedFirebase } from '../emulatedFirebase';
+import { SAMPLE_OPERATOR } from '../sampleOperator';
+import { signInThroughInbox } from '../signInThroughInbox';
+import { stackAt } from '../stack/addresses';
+import { createBrowserDevice } from './device/browserDevice';
+import { createBrowserMediaStore } from './mediaStore';
+import { mount } from './mount';
+
+const { origin, port, search } = window.location;
+
+/** The session, storage and files go by this name, so each number is a phone of its own. */
+const name = `phone-${new URLSearchParams(search).get('phone') || 1}`;
+
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+const firebase = openEmulatedFirebase({
+  stack: stackAt(Number(port)),
+  persistence: browserLocalPersistence,
+  name,
+});
+
+const services: Services = {
+  firebase,
+  device: createBrowserDevice(name),
+  vendors: { mediaStore: createBrowserMediaStore(firebase.auth) },
+  operator: SAMPLE_OPERATOR,
+  storage: createAsyncStorage(name),
+};
+
+window.pakka = { signIn: phone => signInThroughInbox(firebase, origin, phone) };
+
+mount(<App services={services} />);

@@ -1,0 +1,4 @@
+import { mount } from './mount';
+import Preview from './panel/Preview';
+
+mount(<Preview />);

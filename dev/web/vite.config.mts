@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  root: here('.'),
+  appType: 'mpa',
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  build: {
+    outDir: here('../../.local/web'),
+    emptyOutDir: true,
+    // The app is one bundle on a phone too.
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+    rolldownOptions: { input: [here('index.html'), here('app.html')] },
+  },
+});
