@@ -49,15 +49,27 @@ function typoBudget(key: string): number {
   return length < 9 ? 4 : 5;
 }
 
-function corrections(key: string): Suggestion[] {
+// One slip can change several sounds, as "ou" does in Kondaour, so the letters are compared too.
+function slipCost(typed: string, known: string, budget: number): number {
+  const isComparable = typed[0] === known[0] && Math.abs(typed.length - known.length) <= 1;
+  return isComparable
+    ? soundDistance(typed, known, Math.min(budget, COST.different)).whole
+    : Infinity;
+}
+
+function corrections(letters: string, key: string): Suggestion[] {
   const budget = typoBudget(key);
   const found: Suggestion[] = [];
   spellingIndex().byFirstSound.forEach((spellings, sound) => {
     if (replaceCost(key.charAt(0), sound) === COST.different) return;
-    for (const { locality, key: known } of spellings) {
-      const { whole, start } = soundDistance(key, known, budget);
-      const rank = Math.min(whole, start + UNFINISHED_COST);
-      if (rank <= budget) found.push({ locality, rank });
+    for (const known of spellings) {
+      const { whole, start } = soundDistance(key, known.key, budget);
+      const rank = Math.min(
+        whole,
+        start + UNFINISHED_COST,
+        slipCost(letters, known.letters, budget),
+      );
+      if (rank <= budget) found.push({ locality: known.locality, rank });
     }
   });
   return found;
@@ -69,14 +81,14 @@ function resolveUnfinished(text: string): Locality | null {
 }
 
 function suggestions(text: string): Suggestion[] {
-  const words = wordsOf(text);
-  if (words.length === 0) return [];
   const key = phoneticKey(text);
-  const completed = completions(words.join(''), key);
+  if (!key) return [];
+  const letters = wordsOf(text).join('');
+  const completed = completions(letters, key);
   if (isElsewhere(text)) return completed.filter(({ rank }) => rank === RANK.nameStart);
   if (completed.length > 0) return completed;
   const resolved = resolveLocality(text) ?? resolveUnfinished(text);
-  return resolved ? [{ locality: resolved, rank: 0 }] : corrections(key);
+  return resolved ? [{ locality: resolved, rank: 0 }] : corrections(letters, key);
 }
 
 /** Suggestions for what has been typed so far, best first, in any of the three scripts. */

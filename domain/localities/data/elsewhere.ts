@@ -1,4 +1,4 @@
-/** Cities and states outside the area that Pakka serves. */
+/** Places outside the area that Pakka serves. */
 // prettier-ignore
 export const ELSEWHERE: readonly string[] = [
   'Mumbai', 'Bombay', 'Thane', 'Pune', 'Nagpur', 'Nashik', 'Aurangabad', 'Solapur', 'Kolhapur',
@@ -14,4 +14,7 @@ export const ELSEWHERE: readonly string[] = [
   'Andhra Pradesh', 'Karnataka', 'Maharashtra', 'Tamil Nadu', 'Kerala', 'Gujarat', 'Goa', 'Haryana',
   'Uttar Pradesh', 'Madhya Pradesh', 'Rajasthan', 'West Bengal', 'Punjab', 'Odisha',
   'दिल्ली', 'बेंगलुरु', 'बैंगलोर', 'नोएडा', 'पटना', 'श्रीनगर', 'अहमदाबाद', 'नागपुर', 'कानपुर',
+  // Well known in their own cities, and a slip of the thumb from one of our names.
+  'Bandra', 'Belapur', 'Badlapur', 'Baner', 'Behala', 'Malleshwaram', 'Mahadevapura', 'Gannavaram',
+  'Miryalaguda', 'Kota',
 ];
