@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import express from 'express';
 import { SECOND } from '../../domain/time';
+import type { Sms } from '../readInbox';
 import { clockOf } from '../standIns/clock';
 import { standInRoutes } from '../standIns/routes';
-import type { SentSms } from '../standIns/smsRoutes';
 import { HOST, stackAt, type StackAddress } from './addresses';
 import { startEmulators } from './emulators';
 import { emulatorEnv, webOrigin } from './environment';
@@ -21,7 +21,7 @@ interface StackOptions {
   purpose?: 'dev' | 'keptForTests' | 'oneRun';
   /** Each includes the ones before it. */
   upTo?: 'firestore' | 'functions' | 'preview';
-  onSms?: (sms: SentSms) => void;
+  onSms?: (sms: Sms) => void;
 }
 
 /**

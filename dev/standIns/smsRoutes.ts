@@ -1,12 +1,6 @@
 import { json, Router } from 'express';
 import { object, string } from 'yup';
-import type { Millis } from '../../domain/time';
-
-export interface SentSms {
-  phone: string;
-  text: string;
-  sentAt: Millis;
-}
+import type { Sms } from '../readInbox';
 
 const INBOX_SIZE = 1000;
 const smsSchema = object({ phone: string().required(), text: string().required() });
@@ -14,8 +8,8 @@ const smsSchema = object({ phone: string().required(), text: string().required()
 /** A plus that was not escaped arrives in a query as a space. */
 const digitsOf = (phone: string) => phone.replace(/\D/g, '');
 
-export function smsRoutes(onSms?: (sms: SentSms) => void): Router {
-  let inbox: SentSms[] = [];
+export function smsRoutes(onSms?: (sms: Sms) => void): Router {
+  let inbox: Sms[] = [];
   return Router()
     .post('/', json(), (request, response) => {
       const { phone, text } = smsSchema.validateSync(request.body);
