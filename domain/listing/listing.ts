@@ -1,6 +1,7 @@
 import type { Point } from '../geo';
 import { localityByName } from '../localities/localities';
 import { pricePerSqft } from '../money';
+import { keysOfListing } from '../search/searchKeys';
 import type { Millis } from '../time';
 import type { SellerKind } from '../user';
 import type { DetailField, ListingDetails } from './details';
@@ -41,12 +42,9 @@ export interface StoredOwnership extends Ownership {
   sellerId: string;
 }
 
-/** The largest BHK that search tells apart: it stands for "5 or more". */
-export const TOP_BHK_BAND = 5;
-
 interface DerivedFields extends Point {
   pricePerSqft: number;
-  bhkBand: number | null;
+  searchKeys: string[];
 }
 
 /** The fields that follow from the seller's details. */
@@ -57,7 +55,7 @@ export function deriveFields(details: ListingDetails): DerivedFields {
     lat: place.lat,
     lng: place.lng,
     pricePerSqft: pricePerSqft(details.price, details.areaSqft),
-    bhkBand: details.bhk && Math.min(details.bhk, TOP_BHK_BAND),
+    searchKeys: keysOfListing(details),
   };
 }
 

@@ -1,0 +1,88 @@
+import { inEveryLanguage } from '../language';
+
+/** The words for a listing's fields, shared by the app's screens and the server's messages. */
+export const VOCABULARY = inEveryLanguage({
+  en: {
+    type: { apartment: 'Apartment', villa: 'Villa', house: 'Independent house', plot: 'Plot' },
+    furnishing: { unfurnished: 'Unfurnished', semi: 'Semi-furnished', furnished: 'Furnished' },
+    areaBasis: {
+      carpet: 'Carpet area',
+      builtUp: 'Built-up area',
+      superBuiltUp: 'Super built-up area',
+    },
+    facing: {
+      east: 'East',
+      west: 'West',
+      north: 'North',
+      south: 'South',
+      northEast: 'North-east',
+      northWest: 'North-west',
+      southEast: 'South-east',
+      southWest: 'South-west',
+    },
+    sellerKind: { owner: 'Owner', agent: 'Agent', builder: 'Builder' },
+    unit: {
+      lakh: 'lakh',
+      crore: 'crore',
+      oneLakh: 'lakh',
+      oneCrore: 'crore',
+      sqft: 'sq ft',
+      sqyd: 'sq yd',
+      month: 'month',
+    },
+  },
+  hi: {
+    type: { apartment: 'अपार्टमेंट', villa: 'विला', house: 'स्वतंत्र मकान', plot: 'प्लॉट' },
+    furnishing: { unfurnished: 'बिना फ़र्नीचर', semi: 'सेमी-फ़र्निश्ड', furnished: 'फ़र्निश्ड' },
+    areaBasis: {
+      carpet: 'कारपेट एरिया',
+      builtUp: 'बिल्ट-अप एरिया',
+      superBuiltUp: 'सुपर बिल्ट-अप एरिया',
+    },
+    facing: {
+      east: 'पूर्व',
+      west: 'पश्चिम',
+      north: 'उत्तर',
+      south: 'दक्षिण',
+      northEast: 'उत्तर-पूर्व',
+      northWest: 'उत्तर-पश्चिम',
+      southEast: 'दक्षिण-पूर्व',
+      southWest: 'दक्षिण-पश्चिम',
+    },
+    sellerKind: { owner: 'मालिक', agent: 'एजेंट', builder: 'बिल्डर' },
+    unit: {
+      lakh: 'लाख',
+      crore: 'करोड़',
+      oneLakh: 'लाख',
+      oneCrore: 'करोड़',
+      sqft: 'वर्ग फ़ुट',
+      sqyd: 'वर्ग गज़',
+      month: 'माह',
+    },
+  },
+  te: {
+    type: { apartment: 'అపార్ట్‌మెంట్', villa: 'విల్లా', house: 'ఇండిపెండెంట్ ఇల్లు', plot: 'ప్లాట్' },
+    furnishing: { unfurnished: 'ఫర్నిచర్ లేదు', semi: 'సెమీ ఫర్నిష్డ్', furnished: 'ఫర్నిష్డ్' },
+    areaBasis: { carpet: 'కార్పెట్ ఏరియా', builtUp: 'బిల్టప్ ఏరియా', superBuiltUp: 'సూపర్ బిల్టప్ ఏరియా' },
+    facing: {
+      east: 'తూర్పు',
+      west: 'పడమర',
+      north: 'ఉత్తరం',
+      south: 'దక్షిణం',
+      northEast: 'ఈశాన్యం',
+      northWest: 'వాయవ్యం',
+      southEast: 'ఆగ్నేయం',
+      southWest: 'నైరుతి',
+    },
+    sellerKind: { owner: 'యజమాని', agent: 'ఏజెంట్', builder: 'బిల్డర్' },
+    unit: {
+      lakh: 'లక్షలు',
+      crore: 'కోట్లు',
+      oneLakh: 'లక్ష',
+      oneCrore: 'కోటి',
+      sqft: 'చ.అ.',
+      sqyd: 'చ.గ.',
+      month: 'నెల',
+    },
+  },
+});
