@@ -1,0 +1,14 @@
+import type { CallName } from '../../domain/calls/contract';
+import { createCallable, type Callable } from './handlers/callable';
+import { CALL_HANDLERS } from './handlers/callHandlers';
+import { createContext, type ContextOptions } from './helpers/context';
+import type { Ports } from './ports';
+
+export type Backend = Record<CallName, Callable>;
+
+/** Every Cloud Function, by name. An entry point exports the whole object. */
+export function createBackend(ports: Ports, options?: ContextOptions): Backend {
+  const context = createContext(ports, options);
+  const names = Object.keys(CALL_HANDLERS) as CallName[];
+  return Object.fromEntries(names.map(name => [name, createCallable(context, name)])) as Backend;
+}

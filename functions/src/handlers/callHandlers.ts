@@ -1,0 +1,32 @@
+import type { CallInput, CallName, CallResult, CALLS } from '../../../domain/calls/contract';
+import type { Context } from '../helpers/context';
+import { chooseRole, createProfile } from '../services/accounts';
+import { linkToPaper } from '../services/attachments';
+import { decideListing } from '../services/listings/decideListing';
+import { submitListing } from '../services/listings/submitListing';
+import { withdrawListing } from '../services/listings/withdrawListing';
+import { applyAsSeller, decideSeller } from '../services/sellers';
+import { requestCode, verifyCode } from '../services/signIn';
+import type { Callers } from './admit';
+
+export type CallerOf<Name extends CallName> = Callers[(typeof CALLS)[Name]['access']];
+
+type Handler<Name extends CallName> = (
+  context: Context,
+  caller: CallerOf<Name>,
+  input: CallInput<Name>,
+) => Promise<CallResult<Name> extends null ? void : CallResult<Name>>;
+
+/** The service behind each call. It is reached only by an admitted caller with valid input. */
+export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
+  requestCode,
+  verifyCode: (context, _caller, input) => verifyCode(context, input),
+  createProfile,
+  chooseRole,
+  applyAsSeller,
+  decideSeller,
+  linkToPaper,
+  submitListing,
+  withdrawListing,
+  decideListing,
+};

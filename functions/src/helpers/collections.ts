@@ -1,0 +1,68 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
+import type { AuditEntry } from '../../../domain/audit';
+import type { Media, Paper, SellerListing, StoredOwnership } from '../../../domain/listing/listing';
+import type { Verification } from '../../../domain/listing/review';
+import type { SellerApplication } from '../../../domain/sellerApplication';
+import type { Millis } from '../../../domain/time';
+import type { User } from '../../../domain/user';
+import type { StoredFile } from '../ports';
+
+/** `signInCodes/{keyed hash of the number}` */
+export interface SignInRecord {
+  /** Null once it is used, or the number is locked. */
+  code: { hash: string; sentAt: Millis } | null;
+  /** When each of the last day's codes went out, oldest first. */
+  sendTimes: Millis[];
+  wrongTries: number;
+  lockedUntil: Millis;
+  expiresAt: Timestamp;
+}
+
+/** `throttles/{id}`: how often something happened in one window of time. */
+export interface Throttle {
+  count: number;
+  expiresAt: Timestamp;
+}
+
+/** `attachments/{hash of the storage path}`: which listing or application a file belongs to. */
+export interface Attachment extends StoredFile {
+  storagePath: string;
+  /** The path of that document, or null while a dropped file waits to be removed. */
+  holder: string | null;
+}
+
+export interface Collections {
+  users: CollectionReference<User<Timestamp>>;
+  sellerApplications: CollectionReference<SellerApplication<Timestamp>>;
+  listings: CollectionReference<SellerListing<Timestamp>>;
+  mediaOf(listingId: string): CollectionReference<Media>;
+  papersOf(listingId: string): CollectionReference<Paper>;
+  ownershipOf(listingId: string): DocumentReference<StoredOwnership>;
+  verifications: CollectionReference<Verification<Timestamp>>;
+  auditLog: CollectionReference<AuditEntry<Timestamp>>;
+  signInCodes: CollectionReference<SignInRecord>;
+  throttles: CollectionReference<Throttle>;
+  attachments: CollectionReference<Attachment>;
+}
+
+export function collectionsOf(db: Firestore): Collections {
+  const at = <Data>(path: string) => db.collection(path) as CollectionReference<Data>;
+  return {
+    users: at('users'),
+    sellerApplications: at('sellerApplications'),
+    listings: at('listings'),
+    mediaOf: listingId => at(`listings/${listingId}/media`),
+    papersOf: listingId => at(`listings/${listingId}/papers`),
+    ownershipOf: listingId => at<StoredOwnership>(`listings/${listingId}/private`).doc('ownership'),
+    verifications: at('verifications'),
+    auditLog: at('auditLog'),
+    signInCodes: at('signInCodes'),
+    throttles: at('throttles'),
+    attachments: at('attachments'),
+  };
+}

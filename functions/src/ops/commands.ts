@@ -1,0 +1,20 @@
+import type { Context } from '../helpers/context';
+import { changeReviewer } from './reviewers';
+
+export interface Command {
+  /** What follows the command's name. */
+  usage: string;
+  /** Resolves to the line to print, or rejects with one. */
+  run(context: Context, args: string[]): Promise<string>;
+}
+
+export const COMMANDS = new Map<string, Command>([
+  [
+    'grant-reviewer',
+    { usage: 'PHONE', run: (context, args) => changeReviewer(context, args, true) },
+  ],
+  [
+    'revoke-reviewer',
+    { usage: 'PHONE', run: (context, args) => changeReviewer(context, args, false) },
+  ],
+]);

@@ -1,0 +1,64 @@
+import type { CallInput, CallResult } from '../../../../domain/calls/contract';
+import { statusAfter, TRANSITIONS } from '../../../../domain/listing/lifecycle';
+import { judge } from '../../../../domain/listing/review';
+import { Refusal } from '../../../../domain/refusal';
+import { describeRejection } from '../../../../domain/wording/rejection';
+import { isRepeatedDecision, recordDecision, type Decision } from '../../helpers/auditLog';
+import { timestampNow, type Context } from '../../helpers/context';
+import type { Member } from '../accounts';
+
+export function decideListing(
+  context: Context,
+  reviewer: Member,
+  { listingId, revision, ...review }: CallInput<'decideListing'>,
+): Promise<CallResult<'decideListing'>> {
+  const { listings, verifications } = context.collections;
+  const ref = listings.doc(listingId);
+  return context.db.runTransaction(async transaction => {
+    const listing = (await transaction.get(ref)).data();
+    if (!listing || listing.status === 'draft') throw new Refusal('notFound');
+    if (listing.sellerId === reviewer.id) throw new Refusal('ownCase');
+    if (listing.revision !== revision) throw new Refusal('stale');
+
+    const judgement = judge(review, listing);
+    if ('problem' in judgement) {
+      const field = judgement.problem === 'reasonNeeded' ? 'note' : 'checks.reraStatus';
+      throw new Refusal('invalid', { field, problem: judgement.problem });
+    }
+    const rejection = judgement.value;
+    const rejectReason = rejection && describeRejection(rejection, 'en');
+    const event = rejection ? 'reject' : 'approve';
+    const status = TRANSITIONS[event].to;
+    const decision: Decision = {
+      action: rejection ? 'listingRejected' : 'listingApproved',
+      actorId: reviewer.id,
+      subjectId: listingId,
+      note: rejectReason ?? review.note,
+    };
+    if (!statusAfter(listing.status, event)) {
+      const decidedAt = listing.status === status && listing.checks?.checkedAt;
+      if (decidedAt && (await isRepeatedDecision(context, decision, decidedAt))) return { status };
+      throw new Refusal('wrongStatus');
+    }
+
+    const now = timestampNow(context);
+    const checks = { ...review.checks, checkedAt: now };
+    transaction.set(ref, {
+      ...listing,
+      status,
+      checks,
+      rejection,
+      rejectReason,
+      publishedAt: listing.publishedAt ?? (rejection ? null : now),
+      updatedAt: now,
+    });
+    transaction.set(verifications.doc(`${listingId}_${revision}`), {
+      ...checks,
+      listingId,
+      revision,
+      reviewerId: reviewer.id,
+    });
+    recordDecision(context, transaction, decision, now);
+    return { status };
+  });
+}

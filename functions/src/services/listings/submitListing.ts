@@ -1,0 +1,92 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { CallInput, CallResult } from '../../../../domain/calls/contract';
+import { problem } from '../../../../domain/fields';
+import { checkedChanges, statusAfter } from '../../../../domain/listing/lifecycle';
+import { deriveFields, type Listing } from '../../../../domain/listing/listing';
+import { papersMissing } from '../../../../domain/listing/submission';
+import { Refusal } from '../../../../domain/refusal';
+import { alreadyHolds } from '../../helpers/alreadyHolds';
+import { timestampNow, type Context } from '../../helpers/context';
+import type { Member } from '../accounts';
+import { attachFiles, removeDroppedFiles } from '../attachments';
+import { fileUses, readParts, submissionOf, withSortedPapers, writeParts } from './listingParts';
+
+const NEVER_SUBMITTED = { revision: 0, viewCount: 0, enquiryCount: 0, publishedAt: null };
+
+const nextRevision = ({ revision }: { revision: number }, submittedAt: Timestamp) =>
+  ({
+    status: 'pending',
+    revision: revision + 1,
+    checks: null,
+    rejection: null,
+    rejectReason: null,
+    withdrawReason: null,
+    submittedAt,
+  }) satisfies Partial<Listing<Timestamp>>;
+
+export async function submitListing(
+  context: Context,
+  { id: sellerId, verifiedName: sellerName, sellerKind }: Member,
+  { listingId, ...submission }: CallInput<'submitListing'>,
+): Promise<CallResult<'submitListing'>> {
+  const { details, papers } = submission;
+  if (!sellerName || !sellerKind) throw new Refusal('sellerNotVerified');
+  if (papersMissing(details, sellerKind, papers).length > 0) {
+    throw new Refusal('invalid', { field: 'papers', problem: problem('paperMissing') });
+  }
+
+  const ref = context.collections.listings.doc(listingId);
+  const { status } = await context.db.runTransaction(async transaction => {
+    const stored = (await transaction.get(ref)).data();
+    if (stored && stored.sellerId !== sellerId) throw new Refusal('forbidden');
+    const parts = await readParts(context, transaction, listingId);
+    const earlier = stored?.status === 'draft' ? undefined : stored;
+
+    // Only a listing that is live or waiting can be edited without being submitted anew.
+    const before = earlier && statusAfter(earlier.status, 'reopen') && submissionOf(earlier, parts);
+    if (before && alreadyHolds(before, withSortedPapers(submission))) return earlier;
+    const keepsStatus = before && checkedChanges(before, submission).length === 0;
+
+    const factsOf = await attachFiles(context, transaction, {
+      holder: ref.path,
+      uploaderId: sellerId,
+      uses: fileUses(submission),
+    });
+    const now = timestampNow(context);
+    const history = earlier ?? { ...NEVER_SUBMITTED, createdAt: stored?.createdAt ?? now };
+    const listing: Listing<Timestamp> = {
+      ...(keepsStatus ? earlier : { ...history, ...nextRevision(history, now) }),
+      ...details,
+      ...deriveFields(details),
+      id: listingId,
+      sellerId,
+      sellerName,
+      sellerKind,
+      media: submission.media.map(item => ({
+        ...item,
+        durationSec: factsOf(item.storagePath).durationSec,
+      })),
+      updatedAt: now,
+    };
+    transaction.set(ref, listing);
+    writeParts(context, transaction, listingId, parts, {
+      ownership: { ...submission.ownership, sellerId },
+      media: listing.media.map((item, order) => ({
+        ...item,
+        listingId,
+        sellerId,
+        order,
+        uploadState: 'done',
+      })),
+      papers: papers.map(paper => ({
+        ...paper,
+        sellerId,
+        contentType: factsOf(paper.storagePath).contentType,
+      })),
+    });
+    return listing;
+  });
+
+  await removeDroppedFiles(context, sellerId);
+  return { status: status === 'live' ? 'live' : 'pending' };
+}
