@@ -42,5 +42,7 @@ export async function offlineCliEnv(stack: StackAddress): Promise<Record<string,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+    // In seconds. The default of 10 is too few while the preview is building.
+    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
   };
 }

@@ -3,6 +3,8 @@ const ROUTINE_ENTRY = /"severity":"(DEBUG|INFO|NOTICE)"/;
 const CLI_PROBLEM = /^(⚠|⬢|!!|Error:)/;
 const EXPECTED_WARNINGS = [
   'not currently authenticated',
+  'Env variable override detected',
+  'The Emulator UI is not starting',
   'requested "node" version',
   'The following emulators are not running',
   'outdated version of firebase-functions',
