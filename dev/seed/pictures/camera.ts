@@ -37,7 +37,7 @@ export function project(camera: Camera, point: Point): { x: number; y: number; s
   return { x: WIDTH / 2 + x * scale, y: camera.horizon - y * scale, scale };
 }
 
-/** The path of a flat shape, less whatever lies behind the camera. */
+/** The path of a flat shape, less whatever lies behind the camera. Empty when out of frame. */
 export function outline(camera: Camera, corners: readonly Point[]): string {
   const clearance = (point: Point): number => seenFrom(camera, point)[2] - NEAREST;
   const inView = corners.flatMap((from, index): Point[] => {
@@ -47,8 +47,19 @@ export function outline(camera: Camera, corners: readonly Point[]): string {
     const cut = (axis: 0 | 1 | 2): number => from[axis] + (to[axis] - from[axis]) * share;
     return share > 0 && share < 1 ? [...kept, [cut(0), cut(1), cut(2)]] : kept;
   });
-  const pixels = inView
-    .map(point => project(camera, point))
-    .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`);
-  return pixels.length > 0 ? `M${pixels.join(' ')}Z` : '';
+  const pixels = inView.map(point => project(camera, point));
+  const overlaps = (values: number[], size: number): boolean =>
+    Math.max(...values) > 0 && Math.min(...values) < size;
+  const isInFrame =
+    overlaps(
+      pixels.map(({ x }) => x),
+      WIDTH,
+    ) &&
+    overlaps(
+      pixels.map(({ y }) => y),
+      HEIGHT,
+    );
+  return isInFrame
+    ? `M${pixels.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(' ')}Z`
+    : '';
 }

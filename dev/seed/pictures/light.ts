@@ -31,7 +31,7 @@ const TIMES_OF_DAY: Record<string, Light> = {
     lampsOn: false,
   },
   noon: {
-    sky: ['#3f8fdb', '#8cc4ee', '#e4f2f7'],
+    sky: ['#63a0d6', '#a6d0ec', '#eef5f4'],
     sun: '#fffdf2',
     shade: '#2f4670',
     gloom: 0,
@@ -47,25 +47,25 @@ const TIMES_OF_DAY: Record<string, Light> = {
     lampsOn: false,
   },
   sunset: {
-    sky: ['#5f62a8', '#e9939a', '#ffcb85'],
+    sky: ['#6c76ad', '#e8aca0', '#ffd495'],
     sun: '#ffb383',
     shade: '#3f3263',
-    gloom: 0.17,
+    gloom: 0.1,
     shadowLength: 1.6,
     lampsOn: true,
   },
   dusk: {
-    sky: ['#172a5c', '#4b66a6', '#f2b394'],
+    sky: ['#20396f', '#5f80b8', '#f7c39f'],
     sun: '#ffd3bd',
     shade: '#1a2450',
-    gloom: 0.38,
+    gloom: 0.29,
     shadowLength: 0.4,
     lampsOn: true,
   },
 };
 
 export const LIGHTS = Object.values(TIMES_OF_DAY);
-export const DAYLIGHTS = LIGHTS.filter(light => light.gloom < 0.2);
+export const DAYLIGHTS = LIGHTS.filter(light => !light.lampsOn);
 
 /** The same hour inside a room, where light bounces warm off the walls. */
 export function indoors(light: Light): Light {

@@ -55,7 +55,10 @@ export class Stage {
   }
 
   shapes(shapes: readonly Shape[], fill: string, opacity = 1): void {
-    this.paint(`<path d="${this.trace(shapes)}" fill="${fill}" fill-opacity="${opacity}"/>`);
+    const data = this.trace(shapes);
+    if (data) {
+      this.paint(`<path d="${data}" fill="${fill}" fill-opacity="${opacity}"/>`);
+    }
   }
 
   lines(lines: readonly Shape[], colour: string, pixels: number): void {
@@ -86,10 +89,8 @@ export class Stage {
     const faces = boxes.flatMap(box => this.visibleFaces(box));
     for (const facing of ['under', 'top', 'side', 'front'] as const) {
       const shapes = faces.filter(face => face.facing === facing).map(face => face.shape);
-      const lit = this.tone(colour, facing);
-      const isTall = boxes.some(([, [bottom, top]]) => top - bottom > 2);
       if (shapes.length > 0) {
-        this.shapes(shapes, isTall ? this.gradient([lit, mix(lit, this.light.shade, 0.1)]) : lit);
+        this.shapes(shapes, this.tone(colour, facing));
       }
     }
   }

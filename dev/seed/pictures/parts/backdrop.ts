@@ -1,4 +1,5 @@
 import { HEIGHT, WIDTH } from '../camera';
+import type { Chance } from '../chance';
 import { mix } from '../colour';
 import { marks, times } from '../geometry';
 import { LAMPLIGHT } from '../light';
@@ -12,29 +13,38 @@ function hazy(stage: Stage, colour: string, haze: number): string {
   return mix(stage.tone(colour, 'side'), mix(middle, horizon, 0.45), haze);
 }
 
+function puffs(chance: Chance): string {
+  const arcs = [0.5, 0.9, 1.3, 0.8, 0.7].map((size, index) => {
+    const radius = size * chance.between(28, 56);
+    return `a${radius * 1.1} ${radius * 0.85} 0 0 1 ${radius * 2} ${Math.sign(index - 2) * 24}`;
+  });
+  return arcs.join('');
+}
+
+function streaks(chance: Chance): string {
+  const wisps = times(3, () => {
+    const half = chance.integer(90, 220);
+    return `q${half} ${-half / 7} ${half * 2} -6q${-half} 16 ${-half * 2} 6m${chance.integer(-60, 110)} 19`;
+  });
+  return wisps.join('');
+}
+
 function drawSky(stage: Stage): void {
   const { chance, light, camera } = stage;
   stage.paint(path(band(0, camera.horizon + 2), stage.gradient(light.sky)));
   if (light.shadowLength > 1) {
     const [x, y] = [chance.between(90, 420), camera.horizon * chance.between(0.4, 0.62)];
     stage.paint(
-      oval(x, y, 170, 170, stage.gradient(['#fff3d6cc', '#fff3d640', '#fff3d600'], 'radial')),
+      oval(x, y, 110, 110, stage.gradient(['#fff3d6cc', '#fff3d640', '#fff3d600'], 'radial')),
     );
     stage.paint(oval(x, y, 36, 36, '#fff8e4'));
   }
   const white = mix(light.sky[2], '#ffffff', light.lampsOn ? 0 : 0.8);
-  const fill = stage.gradient([`${white}${light.lampsOn ? '70' : 'e6'}`, `${white}18`]);
+  const isStreaky = light.lampsOn || chance.sometimes(0.6);
+  const fill = isStreaky ? `${white}50` : stage.gradient([`${white}b0`, `${white}00`]);
   for (const left of marks([-80, 950], chance.between(300, 520))) {
-    const puffs = [0.5, 0.9, 1.3, 0.8, 0.7].map((size, index) => {
-      const radius = size * chance.between(24, 44);
-      return `a${radius * 1.1} ${radius * 0.85} 0 0 1 ${radius * 2} ${Math.sign(index - 2) * 15}`;
-    });
-    stage.paint(
-      path(
-        `M${left + chance.between(-90, 90)} ${camera.horizon * chance.between(0.14, 0.6)}${puffs.join('')}Z`,
-        fill,
-      ),
-    );
+    const start = `M${left + chance.between(-90, 90)} ${camera.horizon * chance.between(0.14, 0.6)}`;
+    stage.paint(path(start + (isStreaky ? streaks(chance) : puffs(chance)), fill));
   }
 }
 
@@ -58,7 +68,7 @@ function drawSkyline(stage: Stage, height: number, haze: number): void {
     .filter(() => chance.sometimes(0.62))
     .map(x => ({
       x: x + chance.integer(-20, 20),
-      top: camera.horizon - height * chance.between(0.3, 1),
+      top: Math.round(camera.horizon - height * chance.between(0.3, 1)),
       width: chance.integer(32, 58),
     }));
   const bodies = towers.map(
@@ -69,11 +79,13 @@ function drawSkyline(stage: Stage, height: number, haze: number): void {
     ({ x, top, width }) => `M${x + width} ${top}l11 3V${camera.horizon}h-11Z`,
   );
   const windows = towers.flatMap(({ x, top, width }) =>
-    marks([top + 10, camera.horizon], 13).map(y =>
-      light.lampsOn
-        ? `M${x + chance.integer(4, width - 12)} ${y}h8v4h-8Z`
-        : `M${x + 5} ${y}h${width - 10}v3H${x + 5}Z`,
-    ),
+    marks([top + 10, camera.horizon], 15)
+      .map(Math.round)
+      .map(y =>
+        light.lampsOn
+          ? `M${x + chance.integer(4, width - 12)} ${y}h8v4h-8Z`
+          : `M${x + 5} ${y}h${width - 10}v3H${x + 5}Z`,
+      ),
   );
   stage.paint(path(flanks.join(''), hazy(stage, '#66788f', haze)));
   stage.paint(path(bodies.join(''), hazy(stage, '#a3b1c2', haze)));

@@ -28,7 +28,7 @@ export function drawBoulders(stage: Stage, at: Point, height: number): void {
   stage.cutout(at, groundShadow(stage, 0.8) + stones.join(''), height);
   drawShrub(
     stage,
-    [at[0] + height * chance.between(-0.4, 0.4), 0, at[2] - 1],
+    [at[0] + height * chance.between(-0.4, 0.4), at[1], at[2] - 1],
     height * 0.45,
     'neem',
   );

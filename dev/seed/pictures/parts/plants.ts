@@ -10,7 +10,7 @@ const FOLIAGE = {
   mango: ['#1b4a3c', '#2d6f4d', '#5c9c5e'],
   gulmohar: ['#3a5f38', '#d6402a', '#fb7b3c'],
   laburnum: ['#4a7239', '#dcaa2c', '#f9d95a'],
-  bougainvillea: ['#2f5c3f', '#bd2670', '#f25fa3'],
+  bougainvillea: ['#2f5c3f', '#b3306c', '#e8709f'],
 } as const;
 type Species = keyof typeof FOLIAGE;
 type Clump = { x: number; y: number; radius: number };
@@ -20,8 +20,8 @@ const SHRUBS: Species[] = ['neem', 'neem', 'mango', 'mango', 'bougainvillea'];
 
 /** A colour as it looks through the air between the camera and a point. */
 export function toneAt(stage: Stage, at: Point, colour: string): string {
-  const distance = stage.camera.focalLength / Math.abs(project(stage.camera, at).scale);
-  return mix(stage.tone(colour), stage.light.sky[1], Math.min(0.5, distance / 700));
+  const pixelsPerMetre = Math.abs(project(stage.camera, at).scale);
+  return mix(stage.tone(colour), stage.light.sky[1], Math.min(0.4, 1.5 / pixelsPerMetre));
 }
 
 export function groundShadow({ light }: Stage, radius: number): string {
@@ -30,28 +30,27 @@ export function groundShadow({ light }: Stage, radius: number): string {
 
 function foliage(stage: Stage, at: Point, size: number, species: Species, clumps: Clump[]): string {
   const { chance } = stage;
-  // Far plants get fewer leaves, since each leaf costs as much to draw as a near one.
-  const leafCount = Math.min(
-    22,
-    Math.floor((Math.abs(project(stage.camera, at).scale) * size) / 16),
-  );
-  const layers = FOLIAGE[species].map((colour, layer) => {
-    const shapes = clumps.map(clump => {
-      const radius = clump.radius * (1 - layer * 0.25);
-      const [x, y] = [clump.x - layer * clump.radius * 0.13, clump.y + layer * clump.radius * 0.21];
-      const leaves = times(leafCount, () => {
-        const angle = chance.between(0, Math.PI * 2);
-        const reach = radius * chance.between(0.72, 1.02);
-        return leaf(
-          x + Math.cos(angle) * reach,
-          y + Math.sin(angle) * reach * 0.68,
-          angle + chance.between(-1.3, 1.3),
-          clump.radius * (0.52 - leafCount * 0.009),
-          0.55,
-        );
-      });
-      return `M${pair(x - radius, y)}a${pair(radius, radius * 0.7)} 0 1 0 0 -.001Z${leaves.join('')}`;
+  const zoom = Math.abs(project(stage.camera, at).scale) * size;
+  // A ragged outline reads as leaves, and rasterises several times faster than leaves do.
+  const ragged = ({ x, y, radius }: Clump): string => {
+    const step = Math.min(0.7, Math.max(0.15, 6.5 / (radius * zoom)));
+    const phase = chance.between(0, Math.PI * 2);
+    const corners = marks([step, Math.PI * 2], step).map((heading, index) => {
+      const angle = heading + chance.between(-0.8, 0.8) * step;
+      const lobes = 0.17 * Math.sin(heading * 3 + phase) + 0.1 * Math.sin(heading * 7 + phase * 2);
+      const reach = radius * (1 + lobes + (index % 2 ? 1 : -0.5) * chance.between(0, 0.2));
+      return pair(x + Math.cos(angle) * reach * 1.1, y + Math.sin(angle) * reach * 0.62);
     });
+    return `M${corners.join(' ')}Z`;
+  };
+  const layers = FOLIAGE[species].map((colour, layer) => {
+    const shapes = clumps.map(({ x, y, radius }) =>
+      ragged({
+        x: x - layer * radius * chance.between(-0.08, 0.3),
+        y: y + layer * radius * 0.21,
+        radius: radius * (1.1 - layer * chance.between(0.14, 0.28)),
+      }),
+    );
     return path(shapes.join(''), toneAt(stage, at, colour));
   });
   return layers.join('');
@@ -71,8 +70,13 @@ export function drawTree(
     radius: chance.between(0.14, 0.2),
   }));
   const bark = toneAt(stage, at, '#54402f');
-  const boughs = clumps.map(({ x, y }) => `M0 .2Q0 .42 ${pair(x, y)}`).join('');
-  const trunk = path('M-.03 0L-.014 .34H.014L.03 0Z', bark) + stroke(boughs, bark, 0.014);
+  const boughs = clumps
+    .slice(1, -1)
+    .map(
+      ({ x, y }) =>
+        `M-.014 .27L${pair(x * 0.4 - 0.01, 0.44)} ${pair(x, y)} ${pair(x * 0.4 + 0.01, 0.44)} .014 .27Z`,
+    );
+  const trunk = path(`M-.028 0L-.016 .3H.016L.028 0Z${boughs.join('')}`, bark);
   const crown = foliage(stage, at, height, species, [...clumps, { x: 0, y: 0.63, radius: 0.19 }]);
   stage.cutout(at, groundShadow(stage, 0.42) + trunk + crown, height);
 }
@@ -93,7 +97,8 @@ export function drawShrub(
 
 export function drawPalm(stage: Stage, at: Point, height: number): void {
   const { chance } = stage;
-  const lean = chance.between(-0.13, 0.13);
+  const lean = chance.between(-0.08, 0.13);
+  const leaflet = project(stage.camera, at).scale * height > 330 ? 0.1 : 0.22;
   const frond = (heading: number): string => {
     const angle = heading + chance.between(-0.15, 0.15);
     const spine = (share: number, drop = 0): string =>
@@ -103,8 +108,8 @@ export function drawPalm(stage: Stage, at: Point, height: number): void {
           drop * Math.sin(angle) * Math.sign(Math.cos(angle)) * 0.7,
         0.85 + Math.sin(angle) * 0.3 * share - 0.12 * share ** 2 - drop,
       );
-    const rib = marks([0, 1], 0.14).map(share => spine(share, -0.006));
-    const teeth = marks([1, 0.08], 0.085).map(
+    const rib = marks([0, 1], 0.2).map(share => spine(share, -0.006));
+    const teeth = marks([1, 0.08], leaflet).map(
       share => `${spine(share, 0.004)} ${spine(share + 0.02, 0.075 * Math.sin(share * 2.6))}`,
     );
     return `M${[...rib, ...teeth].join(' ')}Z`;
@@ -128,7 +133,7 @@ export function drawPalm(stage: Stage, at: Point, height: number): void {
 /** A loose row of trees and palms, which sets a building in its neighbourhood. */
 export function drawGrove(stage: Stage, across: Span, z: number, height: number): void {
   const { chance } = stage;
-  for (const x of marks(across, height * 0.85)) {
+  for (const x of marks(across, height * 1.15)) {
     const at: Point = [x + chance.between(-2, 2), 0, z + chance.between(-1.5, 1.5)];
     if (chance.sometimes(0.25)) {
       drawPalm(stage, at, height * chance.between(1.1, 1.45));
@@ -162,7 +167,7 @@ export function drawPotPlant(stage: Stage, at: Point, height: number): void {
   const { chance } = stage;
   const breadth = chance.pick([0.2, 0.36, 0.5]);
   const greenery = FOLIAGE.mango.map(colour => {
-    const sprigs = marks([-1, 1], 0.5).map(side => ({
+    const sprigs = marks([-1, 1], 0.66).map(side => ({
       x: side * chance.between(0.05, 0.14),
       y: chance.between(0.34, 0.78 - Math.abs(side) * 0.15),
       angle: Math.PI / 2 - side * chance.between(0.6, 1.3),

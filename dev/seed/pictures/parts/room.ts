@@ -48,7 +48,11 @@ export function drawFloor(stage: Stage, [across, deep]: Rectangle, wood: string)
     '#ffffff',
     0.12,
   );
-  stage.lines(pieces, '#4a352022', 1.2);
+  stage.shapes(
+    pieces.filter(() => chance.sometimes(0.25)),
+    '#4a3520',
+    0.06,
+  );
 }
 
 function drawWindowWall({ stage, decor }: Room, opening: Span, sill: number): void {
@@ -84,11 +88,8 @@ function drawCurtain(stage: Stage, along: Span, colour: string): void {
 }
 
 function drawCeiling(stage: Stage): void {
-  const white = stage.tone('#fbf9f4');
-  stage.shapes(
-    [level([ACROSS, DEEP], CEILING)],
-    stage.gradient([white, mix(white, stage.light.shade, 0.12)]),
-  );
+  const white = stage.tone('#f7f4ee', 'top');
+  stage.shapes([level([ACROSS, DEEP], CEILING)], white);
   stage.lines(
     [
       level(
@@ -99,8 +100,8 @@ function drawCeiling(stage: Stage): void {
         CEILING,
       ),
     ],
-    '#fff1cf',
-    5,
+    '#f0dcb4',
+    4,
   );
   for (const x of marks([1.2, 4.8], 1.2)) {
     stage.cutout([x, CEILING, -0.35], oval(0, 0, 0.06, 0.016, '#fffdf2'));
@@ -131,13 +132,13 @@ export function createRoom(chance: Chance, sill: number): Room {
   const room = { stage, decor };
 
   drawBackdrop(stage, 'city');
-  for (const z of [34, 22, 13, 6]) {
+  for (const z of [26, 15, 7]) {
     drawTree(stage, [-16, -7, z], chance.between(7, 9));
   }
   drawRailing(stage, sideWall(-0.3), [-4, 0.5], 0, chance.pick(RAILINGS));
   drawFloor(stage, [ACROSS, DEEP], decor.wood);
   drawCeiling(stage);
-  stage.box([ACROSS, FULL_HEIGHT, [0, 0]], decor.wall);
+  stage.shapes([panel(BACK_WALL, [ACROSS, FULL_HEIGHT])], stage.tone(decor.wall));
   stage.shapes([panel(sideWall(ACROSS[1]), [DEEP, FULL_HEIGHT])], stage.tone(decor.wall, 'top'));
   stage.box(BACK_WALL.box(ACROSS, [0, 0.09], 0.02), LINEN);
   drawWindowWall(room, [-3.3, -0.35], sill);

@@ -61,10 +61,15 @@ export function drawCompoundWall(
   drawRun([gate[1] + 0.28, right]);
   for (const x of marks([left + 1, right - 1], 2.1)) {
     if ((x < gate[0] - 1 || x > gate[1] + 1) && chance.sometimes(0.7)) {
-      drawShrub(stage, [x, 0, z - 0.6], chance.between(1.2, 1.7), 'neem');
+      drawShrub(stage, [x, 0.1, z - 0.6], chance.between(1.1, 1.5), 'neem');
     }
   }
-  drawShrub(stage, [chance.pick([left + 1.2, right - 1]), 0.85, z - 0.3], 3, 'bougainvillea');
+  drawShrub(
+    stage,
+    [chance.pick([left + 1.2, right - 1]), 0.85, z - 0.3],
+    chance.between(1.8, 2.8),
+    chance.pick(['bougainvillea', 'bougainvillea', 'laburnum']),
+  );
 }
 
 export function drawCar(stage: Stage, at: Point): void {

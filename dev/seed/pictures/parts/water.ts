@@ -1,6 +1,16 @@
 import { HEIGHT, WIDTH } from '../camera';
 import { mix } from '../colour';
-import { around, inset, level, type Point, type Rectangle, times } from '../geometry';
+import {
+  around,
+  divide,
+  inset,
+  level,
+  middle,
+  type Point,
+  type Rectangle,
+  times,
+} from '../geometry';
+import { LAMPLIGHT } from '../light';
 import type { Stage } from '../stage';
 import { frontWall, panel } from '../wall';
 import { TEAK } from './facade';
@@ -20,8 +30,22 @@ export function drawWater(stage: Stage, [across, deep]: Rectangle): void {
     stage.gradient([mix(shallow, light.sky[2], 0.2), mix(dark, light.shade, light.gloom)]),
   );
   stage.shapes([panel(frontWall(deep[1]), [across, [-0.1, 0]])], dark, 0.6);
+  const [eyeX, , eyeZ] = stage.camera.at;
+  const gleams = divide(inset(across, 1), 4, chance.between(0.3, 0.7)).map(
+    ([left, right]): Point[] => {
+      const z = middle(deep) - 1;
+      const towardsEye = (x: number): Point => [
+        x + ((eyeX - x) * (deep[1] - z)) / (deep[1] - eyeZ),
+        0,
+        z,
+      ];
+      return [[left, 0, deep[1]], [right, 0, deep[1]], towardsEye(right), towardsEye(left)];
+    },
+  );
+  const gleam = light.lampsOn ? LAMPLIGHT : '#ffffff';
+  stage.shapes(gleams, stage.gradient([`${gleam}80`, `${gleam}00`]));
   for (const colour of ['#ffffff', light.lampsOn ? '#ffe2a8' : shallow, dark]) {
-    const ripples = times(45, (): Point[] => {
+    const ripples = times(28, (): Point[] => {
       const [x, z] = [chance.between(...inset(across, 0.7)), chance.between(...inset(deep, 0.2))];
       const reach = chance.between(0.2, 0.7);
       return [

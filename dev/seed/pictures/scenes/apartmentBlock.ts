@@ -18,16 +18,18 @@ import { frontWall, sideWall } from '../wall';
 
 const STOREY = 3;
 
-/** A few floors of flats over stilt parking, round a stair tower. */
+/** A few floors of flats over stilt parking. */
 export function drawApartmentBlock(chance: Chance): Stage {
   const storeys = chance.integer(4, 6);
   const stage = new Stage(chance, chance.pick(LIGHTS), {
-    ...orbit([chance.between(0, 4), 0], 26 + storeys * 2.6, chance.between(0.12, 0.7), 2.8),
+    ...orbit([chance.between(0, 4), 0], 19 + storeys * 3.5, chance.between(0.12, 0.7), 2.8),
     focalLength: 1120,
     horizon: 620,
   });
   const finish = chance.pick(FINISHES);
   const railing = chance.pick(RAILINGS);
+  const hasStairTower = chance.sometimes();
+  const parapet = hasStairTower ? 0.25 : 0.7;
   const half = chance.between(9, 12);
   const top = storeys * STOREY;
   const across: Span = [-half, half];
@@ -78,25 +80,28 @@ export function drawApartmentBlock(chance: Chance): Stage {
   drawLedges(
     stage,
     front,
-    [[across, [top - 0.1, top + 0.25]], ...grid(balconies, [-0.2, 0.25])],
+    [[across, [top - 0.1, top + 0.25]], ...grid(balconies, [-0.2, parapet])],
     1.4,
-    finish.trim,
+    hasStairTower ? finish.trim : finish.accent,
   );
   for (const [bay, heights] of grid(balconies, [-0.2, 0.25])) {
     drawBalustrade(stage, front.box(bay, heights, 1.4), railing);
   }
-  stage.box(
-    [
-      [-1.7, 1.7],
-      [0, top + 2.4],
-      [-1.5, -1.1],
-    ],
-    finish.accent,
-  );
-  drawWindows(stage, frontWall(-1.5), grid([[-0.55, 0.55]], [0.5, 3.1]));
+  if (hasStairTower) {
+    stage.box(
+      [
+        [-1.7, 1.7],
+        [0, top + 2.4],
+        [-1.5, -1.1],
+      ],
+      finish.accent,
+    );
+  }
+  drawWindows(stage, frontWall(hasStairTower ? -1.5 : 0), grid([[-0.9, 0.4]], [0.5, 2.7]));
+  chance.pick([drawPalm, drawTree])(stage, [half + 7, 0, 8], chance.between(8, 12));
   drawCompoundWall(stage, inset(across, -4), -5, around(chance.between(-5, 5), 4.5), finish);
   drawTree(stage, [-half - 5, 0, -6], chance.between(8, 11));
-  drawPalm(stage, [half + 5, 0, -3], chance.between(10, 14));
-  drawCar(stage, [chance.between(-6, 12), 0, -9]);
+
+  drawCar(stage, [chance.between(-4, 9), 0, -8.4]);
   return stage;
 }

@@ -1,8 +1,8 @@
 import { orbit } from '../camera';
 import type { Chance } from '../chance';
 import { mix } from '../colour';
-import { around, type Box, marks, type Point, type Span } from '../geometry';
-import { LIGHTS } from '../light';
+import { around, type Box, divide, marks, type Point, type Span } from '../geometry';
+import { indoors, LAMPLIGHT, LIGHTS } from '../light';
 import { drawBackdrop } from '../parts/backdrop';
 import { drawBoulders } from '../parts/boulders';
 import { drawRailing, IRON, RAILINGS } from '../parts/facade';
@@ -31,6 +31,23 @@ function drawSwing({ stage, decor }: Room, [x, y, z]: Point): void {
   drawCushion(stage, [x, y + 0.26, z], decor.accent);
 }
 
+function drawStringLights(stage: Stage): void {
+  const bulbAt = (x: number): Point => [
+    x,
+    CEILING - 0.1 - Math.abs(Math.sin(x * 1.1)) * 0.35,
+    -0.1,
+  ];
+  stage.lines(
+    divide(ACROSS, 20).map(wire => wire.map(bulbAt)),
+    IRON,
+    1.5,
+  );
+  for (const [x] of divide(ACROSS, 20)) {
+    stage.glow(bulbAt(x), 0.16, LAMPLIGHT);
+    stage.cutout(bulbAt(x), oval(0, -0.02, 0.028, 0.036, '#fffbe6'));
+  }
+}
+
 function drawView(stage: Stage): void {
   const { chance, light, camera } = stage;
   drawBackdrop(stage, chance.pick(['city', 'city', 'country']));
@@ -45,19 +62,19 @@ function drawView(stage: Stage): void {
   );
   drawBoulders(stage, [chance.between(-70, 30), -16, 190], 16);
   for (const z of [120, 70]) {
-    for (const x of marks([-z, z * 0.6], 13)) {
+    for (const x of marks([-z * 1.2, z * 0.6], 19)) {
       drawTree(
         stage,
-        [x, -20, z + chance.between(-9, 9)],
-        chance.between(9, 13),
-        chance.pick(['neem', 'mango', 'neem', 'mango', 'gulmohar']),
+        [x, -28, z + chance.between(-9, 9)],
+        chance.between(16, 21),
+        chance.sometimes(0.1) ? 'gulmohar' : chance.pick(['neem', 'mango']),
       );
     }
   }
 }
 
 export function drawBalcony(chance: Chance): Stage {
-  const stage = new Stage(chance, chance.pick(LIGHTS), {
+  const stage = new Stage(chance, indoors(chance.pick(LIGHTS)), {
     ...orbit([0, 0], 4.7, chance.between(0, 0.38), 1.45),
     focalLength: 880,
     horizon: 350,
@@ -85,7 +102,11 @@ export function drawBalcony(chance: Chance): Stage {
     decor.wood,
   );
   stage.box([ACROSS, [CEILING - 0.1, CEILING + 0.1], [-0.1, 0]], decor.wood);
-  drawShrub(stage, [-2.4, 2.4, -0.2], 1.3, 'bougainvillea');
+  if (stage.light.lampsOn) {
+    drawStringLights(stage);
+  } else {
+    drawShrub(stage, [-2.5, 2.6, -0.2], 1.1, 'bougainvillea');
+  }
   for (const x of [0.9, 1.9]) {
     drawShrub(stage, [x, 0.93, -0.12], 0.7);
     stage.box([around(x, 0.65), [0.78, 0.97], [-0.22, -0.02]], '#bd6a45');

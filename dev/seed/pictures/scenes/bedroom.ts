@@ -66,12 +66,15 @@ export function drawBedroom(chance: Chance): Stage {
   }
   drawBedside(centre - 1.4);
   drawPotPlant(stage, [0.5, 0, -1], chance.between(1.1, 1.6));
-  drawCabinet(
-    stage,
-    BACK_WALL.box([4.85, 6], [0, 2.6], 0.5),
-    chance.pick([decor.wood, LINEN]),
-    1.1,
-  );
+  // From further right, only a sliver of the wardrobe would show.
+  if (stage.camera.at[0] < 3.6) {
+    drawCabinet(
+      stage,
+      BACK_WALL.box([4.85, 6], [0, 2.6], 0.5),
+      chance.pick([decor.wood, LINEN]),
+      1.1,
+    );
+  }
   drawBedside(centre + 1.4);
   drawBed(room, around(centre, 1.85));
   return stage;

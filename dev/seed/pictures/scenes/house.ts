@@ -142,10 +142,10 @@ export function drawHouse(chance: Chance): Stage {
     }
   }
   drawTree(stage, [-10, 0, -1.5], chance.between(7, 9.5));
-  drawPalm(stage, [7.8, 0, 2], chance.between(8, 11));
+  drawPalm(stage, [8, 0, 7], chance.between(8, 11));
   drawCompoundWall(stage, [-9, 8.5], -4.5, around(chance.between(0.5, 3.5), 3.4), finish);
   if (chance.sometimes()) {
-    drawCar(stage, [chance.between(-5, -2), 0, -7.4]);
+    drawCar(stage, [chance.between(-2, -0.5), 0, -7]);
   }
   return stage;
 }

@@ -137,7 +137,7 @@ export function drawKitchen(chance: Chance): Stage {
   drawPotPlant(stage, [0.35, WORKTOP, -0.3], 0.55);
   drawCabinet(stage, BACK_WALL.box([RUN[1], 5.2], [1.9, 2.45], 0.62), upper, 1.98);
   drawCabinet(stage, BACK_WALL.box([RUN[1], 5.2], [0, 1.9], 0.68), STEEL, 1.1);
-  if (chance.sometimes(0.7)) {
+  if (chance.sometimes(0.55)) {
     drawIsland(room, around(chance.between(2, 2.9), 1.7), stone);
   } else {
     drawRug(room, [

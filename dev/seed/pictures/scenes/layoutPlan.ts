@@ -128,7 +128,7 @@ export function drawLayoutPlan(chance: Chance): Stage {
   for (const plot of plots.filter(within(115))) {
     const [x, z] = [middle(plot[0]), middle(plot[1])];
     const isClear = Math.hypot(x - middle(forSale[0]), z - middle(forSale[1])) < 22;
-    if (!isClear && chance.sometimes(0.24)) {
+    if (!isClear && chance.sometimes(0.22)) {
       drawHome(stage, plot);
     } else if (plot !== forSale && chance.sometimes(0.3)) {
       drawTree(stage, [x, 0, z], chance.between(7, 10));

@@ -24,7 +24,7 @@ import { Stage } from '../stage';
 
 function drawClearedEarth(stage: Stage, [across, deep]: Rectangle): void {
   const { chance } = stage;
-  const soil = chance.pick(['#c4794a', '#cf9c66', '#b96c48', '#d5b17c']);
+  const soil = chance.pick(['#c48a5a', '#cf9c66', '#b9c873', '#dcc08c']);
   stage.ground([[across, deep]], soil);
   for (const colour of [mix(soil, '#ffffff', 0.3), '#8fa654']) {
     const patches = times(9, () => {
@@ -97,7 +97,7 @@ export function drawPlot(chance: Chance): Stage {
     chance.pick(['city', 'country', 'country']),
     chance.pick(['#86ab58', '#a5b061', '#72a35a']),
   );
-  drawGrove(stage, [-150, 60], 95, 10);
+  drawGrove(stage, [-190, 70], 95, 10);
   stage.lines(neighbours, '#fffaf070', 2);
   drawBoulders(stage, [chance.between(-42, -22), 0, 46], chance.between(9, 15));
   if (chance.sometimes()) {
@@ -127,13 +127,14 @@ export function drawPlot(chance: Chance): Stage {
   }
   drawRoad(stage, [-10, -2.6]);
   drawClearedEarth(stage, site);
+  drawBoulders(stage, [chance.between(-3, 3), 0, chance.between(5, 9)], chance.between(0.9, 1.5));
   drawGrass(
     stage,
     [
       [-28, 20],
       [0, 28],
     ],
-    90,
+    45,
   );
   drawTree(stage, [-half - 4.5, 0, chance.between(6, 14)], chance.between(7.5, 10));
   drawBoundary(stage, site);
@@ -145,7 +146,7 @@ export function drawPlot(chance: Chance): Stage {
   drawShrub(stage, [-half - 2.5, 0, 0], 2.6);
   drawShrub(stage, [half + 2.5, 0, 2], 2.4);
   stage.cutout(
-    [half + 1.4, 0, -1.8],
+    [-half - 1.4, 0, -1.8],
     stroke('M0 0V5.6Q0 6.3 -1 6.3', stage.tone('#59626b'), 0.1) +
       oval(-1.15, 6.26, 0.35, 0.09, '#fff8e2'),
   );

@@ -43,7 +43,15 @@ export function drawPool(chance: Chance): Stage {
     '#4a352024',
     1,
   );
-  marks([-20, 14], 2.6).forEach(x => drawShrub(stage, [x, 0, 8], 3));
+  stage.box(
+    [
+      [-40, 30],
+      [0, 1.1],
+      [8, 9],
+    ],
+    '#3d7549',
+  );
+  marks([-16, 12], 5.5).forEach(x => drawShrub(stage, [x, 0.2, 7.8], 2.6));
   if (chance.sometimes()) {
     drawPavilion(
       stage,
@@ -68,9 +76,9 @@ export function drawPool(chance: Chance): Stage {
   );
   drawWater(stage, [
     [chance.between(-6.5, -4.5), 6],
-    [-9, 0],
+    [-7, 0],
   ]);
-  [-8.5, 6.8].forEach(x => drawPalm(stage, [x, 0, 3.5], chance.between(6, 8)));
+  [-9.5, 8].forEach(x => drawPalm(stage, [x, 0, 3.5], chance.between(6, 8)));
   drawParasol(stage, [loungers + 2, 0, 3.2], canvas);
   marks([loungers, loungers + 4], 1.35).forEach(x => drawLounger(stage, x, 1, canvas));
   [-7, -0.6, 6].forEach(x => drawLantern(stage, [x, 0, 0.7]));

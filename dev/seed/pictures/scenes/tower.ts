@@ -16,8 +16,10 @@ import { LIGHTS } from '../light';
 import { drawBackdrop } from '../parts/backdrop';
 import { drawBoulders } from '../parts/boulders';
 import { drawGlass, type Finish, FINISHES } from '../parts/facade';
+import { drawPavilion } from '../parts/pavilion';
 import { drawGrove, drawPalm, drawTree } from '../parts/plants';
-import { drawLake } from '../parts/water';
+import { drawCar, drawRoad } from '../parts/street';
+import { drawLake, drawWater } from '../parts/water';
 import { Stage } from '../stage';
 import { frontWall, sideWall } from '../wall';
 
@@ -65,14 +67,50 @@ function drawShaft(
   stage.box(front.box(spine, [0, top + 4], 1.8), finish.accent);
 }
 
+function drawGrounds(stage: Stage, finish: Finish): void {
+  drawRoad(stage, [-48, -37]);
+  stage.ground(
+    [
+      [
+        [-26, 34],
+        [-31, -4],
+      ],
+    ],
+    '#e6dac4',
+  );
+  drawGrove(stage, [-110, -26], -2, 11);
+  drawGrove(stage, [26, 70], 0, 10);
+  drawPavilion(
+    stage,
+    [
+      [-22, -2],
+      [0, 5],
+      [-16, -7],
+    ],
+    finish.plaster,
+    finish.trim,
+  );
+  drawWater(stage, [
+    [3, 29],
+    [-28, -11],
+  ]);
+  for (const x of [-44, -30, -16, 44, 56]) {
+    drawPalm(stage, [x, 0, -33], stage.chance.between(10, 13));
+  }
+  drawCar(stage, [stage.chance.between(-10, 30), 0, -40]);
+}
+
 export function drawTower(chance: Chance): Stage {
-  const turn = chance.between(0.25, 0.65);
+  const turn = chance.between(0.15, 0.7);
+  const isLakeside = chance.sometimes(0.35);
+  const height = isLakeside ? 9 : chance.between(8, 22);
   const stage = new Stage(chance, chance.pick(LIGHTS), {
-    ...orbit([chance.between(-16, 16), 0], 125, turn, 9),
-    focalLength: chance.between(1000, 1150),
-    horizon: 560,
+    ...orbit([chance.between(-16, 16), 0], 125, turn, height),
+    focalLength: isLakeside ? 1080 : 1220,
+    horizon: isLakeside ? 560 : 715 - height * 11.8,
   });
-  const finish = chance.pick(FINISHES);
+  const { plaster, accent, trim } = chance.pick(FINISHES);
+  const finish = { plaster: mix(plaster, accent, chance.pick([0, 0.3, 0.65])), accent, trim };
   const design = { finish, bays: chance.integer(4, 6), banded: chance.sometimes() };
   const distant = {
     ...design,
@@ -88,9 +126,13 @@ export function drawTower(chance: Chance): Stage {
     drawShaft(stage, around(x, 26), 26, chance.integer(13, 19), distant);
   }
   drawShaft(stage, around(0, chance.between(26, 34)), 0, chance.integer(15, 18), design);
-  drawGrove(stage, [-110, 70], -12, 10);
-  drawLake(stage, 690);
-  drawBoulders(stage, foreground(-1), chance.between(5, 8));
-  chance.pick([drawPalm, drawTree])(stage, foreground(1), chance.between(11, 15));
+  if (isLakeside) {
+    drawGrove(stage, [-110, 70], -12, 10);
+    drawLake(stage, 690);
+    drawBoulders(stage, foreground(-1), chance.between(5, 8));
+    chance.pick([drawPalm, drawTree])(stage, foreground(1), chance.between(11, 15));
+  } else {
+    drawGrounds(stage, finish);
+  }
   return stage;
 }

@@ -1,6 +1,6 @@
 import { orbit } from '../camera';
 import type { Chance } from '../chance';
-import { around, type Box, divide, marks, type Span } from '../geometry';
+import { around, type Box, divide, inset, marks, middle, type Point, type Span } from '../geometry';
 import { LIGHTS } from '../light';
 import { drawBackdrop } from '../parts/backdrop';
 import { drawBoulders } from '../parts/boulders';
@@ -9,6 +9,7 @@ import { drawPavilion } from '../parts/pavilion';
 import { drawGrove, drawPalm, drawShrub, drawTree } from '../parts/plants';
 import { drawWater } from '../parts/water';
 import { Stage } from '../stage';
+import { frontWall, sideWall } from '../wall';
 
 const UPSTAIRS = 3.65;
 
@@ -18,14 +19,32 @@ function drawTerrace(stage: Stage, across: Span): void {
     [0, 3.8].map((z): Box => [around(x, 0.15), [UPSTAIRS, 6.2], around(z, 0.15)]),
   );
   stage.boxes([...rafters, ...posts, [across, [6.05, 6.2], [-0.1, 0.1]]], TEAK);
-  drawShrub(stage, [stage.chance.between(...across), 5.9, -0.4], 2.8, 'bougainvillea');
+  drawShrub(stage, [middle(across), 5.9, -0.4], 2.4);
+}
+
+function drawHippedRoof(stage: Stage, [across, [eaves, peak], deep]: Box): void {
+  const apex: Point = [middle(across), peak, middle(deep)];
+  for (const [wall, along] of [
+    [sideWall(across[1]), deep],
+    [frontWall(deep[0]), across],
+  ] as const) {
+    stage.shapes(
+      [[apex, ...along.map(at => wall.point(at, eaves))]],
+      stage.tone('#bf5d38', wall.facing),
+    );
+    stage.lines(
+      marks(along, 0.6).map(at => [apex, wall.point(at, eaves)]),
+      '#5a221240',
+      1.5,
+    );
+  }
 }
 
 export function drawVilla(chance: Chance): Stage {
   const stage = new Stage(chance, chance.pick(LIGHTS), {
-    ...orbit([chance.between(0, 2), 0], chance.between(22, 25), chance.between(0.08, 0.62), 2.3),
+    ...orbit([chance.between(0, 2), 0], chance.between(21, 24), chance.between(0.08, 0.62), 2.3),
     focalLength: 1100,
-    horizon: chance.between(480, 520),
+    horizon: chance.between(510, 540),
   });
   const finish = chance.pick(FINISHES);
   const [upper, terrace] = chance.pick<[Span, Span]>([
@@ -50,6 +69,14 @@ export function drawVilla(chance: Chance): Stage {
 
   drawBackdrop(stage, 'country', '#69a04e');
   drawGrove(stage, [-44, 24], 17, 8.5);
+  stage.box(
+    [
+      [-70, 40],
+      [0, 1.8],
+      [13, 13.3],
+    ],
+    finish.plaster,
+  );
   stage.ground(
     [
       [
@@ -64,20 +91,31 @@ export function drawVilla(chance: Chance): Stage {
     [0, 6],
     [0, 9],
   ]);
-  if (chance.sometimes(0.35)) {
-    drawPavilion(
-      stage,
-      [
-        [upper[0] + 1, upper[0] + 7],
-        [7.1, 9.9],
-        [1.5, 8],
-      ],
-      below,
-      finish.trim,
-    );
+  const crown = chance.pick(['flat', 'penthouse', 'tiles'] as const);
+  const drawUpperFloors = (): void => {
+    if (crown === 'penthouse') {
+      drawPavilion(
+        stage,
+        [
+          [upper[0] + 1, upper[0] + 7],
+          [7.1, 9.9],
+          [1.5, 8],
+        ],
+        below,
+        finish.trim,
+      );
+    } else if (crown === 'tiles') {
+      drawHippedRoof(stage, [inset(upper, -0.6), [7.15, 10.6], [-1.2, 9]]);
+    }
+    drawPavilion(stage, [upper, [UPSTAIRS, 6.8], [0, 9]], above, finish.trim);
+  };
+  if (terrace[0] < upper[0]) {
+    drawTerrace(stage, terrace);
+    drawUpperFloors();
+  } else {
+    drawUpperFloors();
+    drawTerrace(stage, terrace);
   }
-  drawPavilion(stage, [upper, [UPSTAIRS, 6.8], [0, 9]], above, finish.trim);
-  drawTerrace(stage, terrace);
   drawPavilion(
     stage,
     [
@@ -98,7 +136,7 @@ export function drawVilla(chance: Chance): Stage {
     'glass',
   );
   drawTree(stage, [-13, 0, -1], chance.between(7, 10));
-  drawPalm(stage, [11.5, 0, 1], chance.between(8, 11));
+  drawPalm(stage, [11.5, 0, 4], chance.between(8, 11));
   for (const x of [-9, -7, 7, 9]) {
     drawShrub(stage, [x, 0, -2.6], chance.between(1.5, 2.3));
   }
@@ -114,7 +152,7 @@ export function drawVilla(chance: Chance): Stage {
       '#ece4d4',
     );
     drawBoulders(stage, [-2.5, 0, -8.5], 1.7);
-    drawShrub(stage, [7.5, 0, -9], 2.4, 'bougainvillea');
+    drawShrub(stage, [8, 0, -7], 1.9);
   }
   return stage;
 }
