@@ -1,9 +1,22 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import settings from './releaseSettings';
+import { openPhone } from './src/device/phone';
+import { openFirebase } from './src/services/firebase';
 
-AppRegistry.registerComponent(appName, () => App);
+const { device, storage, persistence } = openPhone();
+
+/** @type {import('./src/services/services').Services} */
+const services = {
+  firebase: openFirebase(settings.firebase, persistence),
+  device,
+  // The operator's vendors go here. A feature whose vendor is absent says that it is unavailable.
+  vendors: {},
+  operator: settings.operator,
+  storage,
+};
+
+const Pakka = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Pakka);

@@ -23,6 +23,7 @@ const shippedAsSource = [
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
+  'exifreader',
   'immer',
   'react-redux',
 ];

@@ -1,11 +1,14 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaults = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Emulator data and build output change all the time, and none of it is source.
+const localFolder = path.join(__dirname, '.local').replace(/\W/g, '\\$&');
+
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: { blockList: [defaults.resolver.blockList, new RegExp(`^${localFolder}\\b`)].flat() },
+};
+
+module.exports = mergeConfig(defaults, config);

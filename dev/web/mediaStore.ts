@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase/auth';
 import { Refusal } from '../../domain/refusal';
 import type { MediaStore } from '../../src/services/vendors';
-import { bearerOf, callMediaRoute, MEDIA_ROUTE, refusalFor } from '../mediaRoutes';
+import { bearerOf, callMediaRoute, MEDIA_ROUTE, refusalFor } from '../mediaClient';
 
 /** Keeps files behind the dev server, so every browser user sees them. */
 export function createBrowserMediaStore(auth: Auth): MediaStore {

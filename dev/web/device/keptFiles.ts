@@ -1,4 +1,5 @@
 import { JPEG } from '../../../domain/files';
+import { Refusal } from '../../../domain/refusal';
 import type { KeptFiles, PickedFile } from '../../../src/services/device';
 import { fitWithin, JPEG_QUALITY_PERCENT } from '../../../src/utils/photoSize';
 
@@ -6,7 +7,9 @@ const bytesOf = async (file: PickedFile) => (await fetch(file.uri)).blob();
 
 /** Decoding applies the EXIF orientation, and a canvas carries no metadata. */
 async function redraw(photo: Blob, maxEdge: number): Promise<Blob> {
-  const bitmap = await createImageBitmap(photo);
+  const bitmap = await createImageBitmap(photo).catch(() => {
+    throw new Refusal('fileRefused');
+  });
   const { width, height } = fitWithin(bitmap, maxEdge);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');

@@ -1,0 +1,18 @@
+import { Platform } from 'react-native';
+import { openPhone } from '../../src/device/phone';
+import type { Services } from '../../src/services/services';
+import { openEmulatedFirebase } from '../emulatedFirebase';
+import { SAMPLE_OPERATOR } from '../sampleOperator';
+import { DEV_PORT, stackAt } from '../stack/addresses';
+import { createPhoneMediaStore } from './mediaStore';
+
+/** The development machine, as Android's emulator and the iOS simulator each see it. */
+const host = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
+
+export function openDevServices(): Services {
+  const { device, storage, persistence } = openPhone();
+  const stack = stackAt(DEV_PORT);
+  const firebase = openEmulatedFirebase({ stack, persistence, host });
+  const mediaStore = createPhoneMediaStore(firebase.auth, `http://${host}:${stack.ports.web}`);
+  return { firebase, device, vendors: { mediaStore }, operator: SAMPLE_OPERATOR, storage };
+}

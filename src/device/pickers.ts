@@ -1,0 +1,60 @@
+import { stat } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import { PDF } from '../../domain/files';
+import { Refusal } from '../../domain/refusal';
+import type { PickedFile, Pickers } from '../services/device';
+import { pathOf } from './paths';
+
+/** Bounds the memory that decoding a photo takes later. */
+const MAX_PICKED_EDGE = 3072;
+
+function asPicked({ uri, type, fileSize }: Asset): PickedFile {
+  if (!uri || !type || !fileSize) throw new Refusal('fileRefused');
+  return { uri, contentType: type, bytes: fileSize, durationSec: null };
+}
+
+async function photos(limit: number): Promise<PickedFile[]> {
+  const {
+    assets = [],
+    errorCode,
+    errorMessage,
+  } = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: limit,
+    maxWidth: MAX_PICKED_EDGE,
+    maxHeight: MAX_PICKED_EDGE,
+    quality: 0.9,
+    assetRepresentationMode: 'compatible',
+  });
+  if (errorCode) throw new Error(errorMessage ?? errorCode);
+  // Where Android has no photo picker, its file chooser stands in and ignores the limit.
+  return assets.slice(0, limit).map(asPicked);
+}
+
+async function pdf(): Promise<PickedFile[]> {
+  const [chosen] = await pick({ type: types.pdf }).catch((error: unknown) => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+    throw error;
+  });
+  if (!chosen) return [];
+  // Some Android providers let any file be chosen.
+  if (!chosen.hasRequestedType) throw new Refusal('fileRefused');
+
+  // Android gives a content:// address, whose bytes may be in the cloud and of unknown size.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: chosen.uri, fileName: 'paper.pdf' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  const { size } = await stat(pathOf(copy.localUri));
+  return [{ uri: copy.localUri, contentType: PDF, bytes: size, durationSec: null }];
+}
+
+export const pickers: Pickers = { photos, pdf };
