@@ -1,0 +1,16 @@
+import { describeAccess } from './support/matrix';
+
+const record = (collection, allowed) => ({
+  path: `${collection}/owner`,
+  data: { userId: 'owner', sellerId: 'owner', reviewerId: 'reviewer' },
+  change: { note: 'Changed' },
+  allowed,
+});
+
+for (const collection of ['verifications', 'auditLog']) {
+  describeAccess(collection, record(collection, { reviewer: ['read', 'list'] }));
+}
+
+for (const collection of ['signInCodes', 'throttles', 'attachments', 'anythingElse']) {
+  describeAccess(collection, record(collection, {}));
+}
