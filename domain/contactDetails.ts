@@ -1,19 +1,39 @@
 import { toAsciiDigits } from './digits';
 
-// Ten digits that start as an Indian mobile does, however they are spaced, or a city landline.
-const PHONE_NUMBER =
-  /(?<!\d)(?:(?:(?:\+|00)?91|0)[\s.()-]{0,3})?(?:[6-9](?:[\s.()-]{0,3}\d){9}|40[\s)-]{0,2}\d{4}[\s-]?\d{4})(?!\d)/g;
+const GAP = '[ .()_-]{0,3}';
+const MOBILE = `[6-9](?:${GAP}\\d){9}`;
+const CITY_LANDLINE = '40[ )-]{0,3}\\d{4}[ -]?\\d{4}';
+const PHONE_NUMBER = new RegExp(
+  `(?<!\\d)(?:(?:(?:\\+|00)?91|0)${GAP})?(?:${MOBILE}|${CITY_LANDLINE})(?!\\d)`,
+);
 
-// Figures that merely look like a number when their separators are ignored: "65000-70000".
-const ROUND_RANGE = /^\d{2,3}00+\s?-\s?\d{2,3}000?$/;
+/** Side by side, these can add up to ten digits. None can hide an unbroken mobile number. */
+const OTHER_FIGURES = {
+  reraNumber: /\b(?:[pa]|rera\D{0,12}[pa] )\d{11}\b/gi,
+  areas: /\b\d{2,5}(?:[ -]{1,3}\d{3,4}){0,5} ?(?:sq|sft|yards?\b|yds?\b|gaj|गज|वर्ग|గజ|చదరపు)/gi,
+  pinCode: /\b50[0-2]\d{3}\b/g,
+  roundPrice: /\b[1-9]\d{2,5}000\b/g,
+  roundPair: /\b[1-9]\d\d00[ -]{1,3}[1-9]\d\d00\b/g,
+  doorNumber: /\b\d{1,2}-\d{1,2}-\d{3,4}(?:-\d{1,3}){0,3}\b/g,
+  surveyNumbers: /\b(?:sy|survey)[ .]{0,2}(?:nos?|numbers?)?(?:[ .:/-]{1,3}\d{1,4}\b){1,8}/gi,
+  longitude: /\b7[89]\.\d{8}\b/g,
+};
 
-// A sentence typed without a space ("lift.In the lane") must not count, so endings are lower case.
-const WEB_ADDRESS = /[a-zA-Z\d-]{3,}\.(?:com|in|net|org|co|io|app|info|ly|link|site|COM)\b/;
-const LINK_MARK = /https?:\/\/|\bwww\.|\b(?:wa|t)\.me\b|youtu\.be|goo\.gl|\w@[a-z\d-]+\.[a-z]{2}/i;
+// People leave out the space after a full stop ("lift.in the lane"), so an ending that is also an
+// everyday word counts only where no other word follows it.
+const WEB_ADDRESS = /[a-z\d-]{3}\.(?:(?:com|org|io|ly)\b|(?:in|net|co|app|info|link|site)\b(?![ -]\w))/i;
+const LINK_MARK = /https?:\/\/|\bwww\.|\b(?:wa|t)\.me\b|youtu\.be|goo\.gl|\.co\.in\b/i;
+const EMAIL = /\w@[a-z][a-z\d-]*\.[a-z]{2}/i;
 
 /** Public text may not carry these: conversations stay in the app, where they can be reported. */
 export function findContactDetails(text: string): 'hasPhoneNumber' | 'hasLink' | null {
-  const plain = toAsciiDigits(text);
-  if (plain.match(PHONE_NUMBER)?.some(found => !ROUND_RANGE.test(found))) return 'hasPhoneNumber';
-  return LINK_MARK.test(plain) || WEB_ADDRESS.test(plain) ? 'hasLink' : null;
+  const plain = toAsciiDigits(text)
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015\u2212]/g, '-');
+  const unexplained = Object.values(OTHER_FIGURES).reduce(
+    (rest, figure) => rest.replace(figure, '#'),
+    plain,
+  );
+  if (PHONE_NUMBER.test(unexplained)) return 'hasPhoneNumber';
+  return [WEB_ADDRESS, LINK_MARK, EMAIL].some(link => link.test(plain)) ? 'hasLink' : null;
 }

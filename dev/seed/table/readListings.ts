@@ -10,6 +10,7 @@ import {
   type PropertyType,
 } from '../../../domain/listing/details';
 import { resolveLocality } from '../../../domain/localities/search';
+import { parsePrice } from '../../../domain/money';
 import { UNSTATED } from '../catalogue/details';
 import { lettersOf, readTable, type Cells } from './readTable';
 
