@@ -3,7 +3,7 @@ import type { Point } from '../../../domain/geo';
 import { FACINGS, FURNISHINGS, type ListingDetails } from '../../../domain/listing/details';
 import { localityByName } from '../../../domain/localities/localities';
 import type { Chance } from '../pictures/chance';
-import type { Market } from './markets';
+import { MARKETS, type Market } from './markets';
 import { sampleReraId } from './people';
 import { inventWording, type Facts } from './wording';
 
@@ -54,7 +54,7 @@ function sizeIn({ type }: Market, chance: Chance): Pick<Facts, 'bhk' | 'areaSqft
 /** A believable property in this market. Naming a builder makes it a new launch. */
 export function inventDetails(
   market: Market,
-  given: Pick<Facts, 'mode'> & Partial<Facts>,
+  given: Partial<ListingDetails>,
   chance: Chance,
 ): ListingDetails {
   const { type, locality } = market;
@@ -68,7 +68,7 @@ export function inventDetails(
     locality,
     bhk,
     areaSqft,
-    mode: given.mode,
+    mode: isRental ? 'rent' : 'sale',
     price: isRental
       ? roundTo(500, worth * market.rentRate)
       : roundTo(1_00_000, worth * market.saleRate),
@@ -98,6 +98,13 @@ export function inventDetails(
     facts.reraId = sampleReraId('project', chance.integer(1, 99_999));
   }
 
-  const settled = { ...facts, ...given };
-  return { ...settled, ...inventWording(settled, market.landmark, chance) };
+  const wording = inventWording({ ...facts, ...given }, market.landmark, chance);
+  return { ...facts, ...wording, ...given };
+}
+
+/** Invents whatever is not given, from the market that is most like it. */
+export function inventDetailsLike(given: Partial<ListingDetails>, chance: Chance): ListingDetails {
+  const markets = MARKETS.filter(({ type }) => type === (given.type ?? 'apartment'));
+  const market = markets.find(({ locality }) => locality === given.locality) ?? chance.pick(markets);
+  return inventDetails(market, given, chance);
 }

@@ -26,6 +26,9 @@ export const OTHER_BUILDERS = [
   seller(23, 'Ratnagarbha Living', 'builder'),
 ];
 
+/** Holds whatever `npm run seed` loads. */
+export const TABLE_SELLER = seller(41, 'Imported Listings', 'agent');
+
 /** Not verified yet: their applications wait for the reviewer. */
 export const APPLICANTS: [SampleAccount, SellerKind][] = [
   [seller(31, 'Rohit Varma', null), 'owner'],

@@ -4,9 +4,12 @@ import { SAMPLE_ACCOUNTS, type SampleAccount } from '../accounts';
 import { createChance } from '../pictures/chance';
 import type { ListingPlan } from '../plant/listingPlan';
 import { inventDetails } from './details';
+import { createGallery } from './gallery';
 import { MARKETS, type Market } from './markets';
 import { OTHER_BUILDERS, OTHER_SELLERS } from './people';
 import type { Facts } from './wording';
+
+export const SAMPLE_PERIOD = 28 * DAY;
 
 const { owner, agent, builder } = SAMPLE_ACCOUNTS;
 
@@ -98,19 +101,22 @@ const SAMPLE_SELLERS_OFFERS: Offer[] = [
 /** The same listings every time, dated over the four weeks before `now`. */
 export function sampleListings(now: Millis): ListingPlan[] {
   const offers = [...marketOffers(), ...BUDGET_FLATS, ...SAMPLE_SELLERS_OFFERS];
+  const picturesFor = createGallery(createChance('covers'));
 
-  return offers.map(({ market, facts, status = 'live', ...offer }, index) => {
+  const plans = offers.map(({ market, facts, status = 'live', ...offer }, index) => {
     const id = `sample-listing-${index + 1}`;
     const chance = createChance(id);
     const builderName = offer.seller.sellerKind === 'builder' ? offer.seller.name : null;
-    const oldest = status === 'pending' ? 2 * DAY : 28 * DAY;
+    const oldest = status === 'pending' ? 2 * DAY : SAMPLE_PERIOD;
     return {
       ...offer,
       id,
       status,
-      details: inventDetails(market, { mode: 'sale', builderName, ...facts }, chance),
-      photoCount: chance.integer(3, 5),
+      details: inventDetails(market, { builderName, ...facts }, chance),
       at: now - chance.integer(HOUR, oldest),
     };
   });
+  return plans
+    .sort((a, b) => a.at - b.at)
+    .map(plan => ({ ...plan, pictures: picturesFor(plan.details) }));
 }

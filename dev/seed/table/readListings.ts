@@ -12,6 +12,7 @@ import {
 import { resolveLocality } from '../../../domain/localities/search';
 import { parsePrice } from '../../../domain/money';
 import { UNSTATED } from '../catalogue/details';
+import type { LightListing } from '../plant/plantLightListings';
 import { lettersOf, readTable, type Cells } from './readTable';
 
 const MODE_WORDS: Record<Mode, string[]> = {
@@ -81,7 +82,7 @@ function detailsOf(cells: Cells): ListingDetails {
 }
 
 export interface TableReading {
-  listings: { id: string; details: ListingDetails }[];
+  listings: LightListing[];
   refusals: { line: number; reason: string; value: string }[];
 }
 

@@ -1,4 +1,5 @@
-import { parse, type Info } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
+import { SetupError } from '../../stack/setupError';
 
 const COLUMNS = ['mode', 'locality', 'type', 'bhk', 'price', 'areaSqft'] as const;
 const OPTIONAL_COLUMNS = ['furnishing', 'address', 'title', 'description'] as const;
@@ -31,36 +32,45 @@ function findHeader(lines: string[]): { index: number; delimiter: string } {
     .reduce((a, b) => (b.missing.length < a.missing.length ? b : a));
 
   if (best.missing.length === COLUMNS.length) {
-    throw new Error(`No header found. Save the table as UTF-8 CSV with: ${COLUMNS.join(', ')}.`);
+    throw new SetupError(`No header found. Save the table as UTF-8 CSV with: ${COLUMNS.join(', ')}.`);
   }
   if (best.missing.length > 0) {
-    throw new Error(`The table has no column for: ${best.missing.join(', ')}.`);
+    throw new SetupError(`The table has no column for: ${best.missing.join(', ')}.`);
   }
   return best;
 }
 
-export function readTable(text: string): Row[] {
+/** The header and every row below it that is not empty. */
+function readRecords(text: string): { values: string[]; line: number }[] {
   const lines = text.split(/\r\n|\r|\n/);
   const { index, delimiter } = findHeader(lines);
-  const records: { values: string[]; line: number }[] = [];
-  parse(lines.slice(index).join('\n'), {
-    delimiter,
-    bom: true,
-    trim: true,
-    relax_quotes: true,
-    relax_column_count: true,
-    skip_records_with_empty_values: true,
-    on_record: (values: string[], info: Info) => {
-      records.push({ values, line: index + info.lines });
-      return null;
-    },
-  });
+  const records: ReturnType<typeof readRecords> = [];
+  try {
+    parse(lines.fill('', 0, index).join('\n'), {
+      delimiter,
+      bom: true,
+      trim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_records_with_empty_values: true,
+      on_record: (values, { lines: line }) => {
+        records.push({ values, line });
+        return null;
+      },
+    });
+  } catch (error) {
+    throw error instanceof CsvError ? new SetupError(`${error.message}.`) : error;
+  }
+  return records;
+}
 
+export function readTable(text: string): Row[] {
+  const records = readRecords(text);
   const names = records.shift()?.values.map(lettersOf) ?? [];
   const positions = [...COLUMNS, ...OPTIONAL_COLUMNS].map(column => {
     const position = names.indexOf(lettersOf(column));
     if (position !== names.lastIndexOf(lettersOf(column))) {
-      throw new Error(`The table has two columns for ${column}. Remove one.`);
+      throw new SetupError(`The table has two columns for ${column}. Remove one.`);
     }
     return [column, position] as const;
   });
