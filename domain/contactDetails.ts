@@ -21,7 +21,8 @@ const OTHER_FIGURES = {
 
 // People leave out the space after a full stop ("lift.in the lane"), so an ending that is also an
 // everyday word counts only where no other word follows it.
-const WEB_ADDRESS = /[a-z\d-]{3}\.(?:(?:com|org|io|ly)\b|(?:in|net|co|app|info|link|site)\b(?![ -]\w))/i;
+const WEB_ADDRESS =
+  /[a-z\d-]{3}\.(?:(?:com|org|io|ly)\b|(?:in|net|co|app|info|link|site)\b(?![ -]\w))/i;
 const LINK_MARK = /https?:\/\/|\bwww\.|\b(?:wa|t)\.me\b|youtu\.be|goo\.gl|\.co\.in\b/i;
 const EMAIL = /\w@[a-z][a-z\d-]*\.[a-z]{2}/i;
 

@@ -105,6 +105,7 @@ export function inventDetails(
 /** Invents whatever is not given, from the market that is most like it. */
 export function inventDetailsLike(given: Partial<ListingDetails>, chance: Chance): ListingDetails {
   const markets = MARKETS.filter(({ type }) => type === (given.type ?? 'apartment'));
-  const market = markets.find(({ locality }) => locality === given.locality) ?? chance.pick(markets);
+  const market =
+    markets.find(({ locality }) => locality === given.locality) ?? chance.pick(markets);
   return inventDetails(market, given, chance);
 }

@@ -34,13 +34,18 @@ function scenesOf({ type, mode, floor, isNewLaunch }: ListingDetails): [Scene, .
 }
 
 /** Gives each listing three to five fitting pictures. Covers take turns, so neighbours' differ. */
-export function createGallery(chance: Chance): (details: ListingDetails) => [Picture, ...Picture[]] {
+export function createGallery(
+  chance: Chance,
+): (details: ListingDetails) => [Picture, ...Picture[]] {
   const turns = new Map<Scene, number>();
   return details => {
     const [cover, ...others] = scenesOf(details);
     const turn = (turns.get(cover) ?? chance.integer(0, 99)) + 1;
     turns.set(cover, turn);
-    const version = (scene: Scene, step: number): Picture => ({ scene, seed: (turn + step) % VERSIONS[scene] });
+    const version = (scene: Scene, step: number): Picture => ({
+      scene,
+      seed: (turn + step) % VERSIONS[scene],
+    });
     const rest = others.slice(0, chance.integer(2, 4)).map(scene => version(scene, 1));
     return [version(cover, 0), ...rest];
   };

@@ -36,7 +36,11 @@ function marketOffers(): Offer[] {
 
   return [
     ...marketsWith('resale').map((market, index) => ({ market, seller: sellerAt(index) })),
-    ...marketsWith('rent').map((market, index) => ({ market, seller: sellerAt(index), facts: RENT })),
+    ...marketsWith('rent').map((market, index) => ({
+      market,
+      seller: sellerAt(index),
+      facts: RENT,
+    })),
     ...marketsWith('launch').map((market, index) => ({
       market,
       seller: OTHER_BUILDERS[index % (OTHER_BUILDERS.length + 1)] ?? builder,

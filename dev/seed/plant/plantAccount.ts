@@ -2,11 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { PROOFS_NEEDED, type ProofKind } from '../../../domain/sellerApplication';
 import type { Millis } from '../../../domain/time';
 import type { SellerKind } from '../../../domain/user';
-import {
-  createProfile,
-  mirrorClaims,
-  type Member,
-} from '../../../functions/src/services/accounts';
+import { createProfile, mirrorClaims, type Member } from '../../../functions/src/services/accounts';
 import { applyAsSeller } from '../../../functions/src/services/sellers';
 import type { SampleAccount } from '../accounts';
 import { sampleReraId } from '../catalogue/people';
@@ -26,7 +22,10 @@ export async function readMember(id: string): Promise<Member> {
 }
 
 /** An account that can sign in with its phone number. A `sellerKind` makes it a verified seller. */
-export async function plantAccount(given: Partial<SampleAccount> = {}, at?: Millis): Promise<Member> {
+export async function plantAccount(
+  given: Partial<SampleAccount> = {},
+  at?: Millis,
+): Promise<Member> {
   const {
     id = randomUUID(),
     phone = `+9198${randomInt(10_000_000, 100_000_000)}`,

@@ -70,7 +70,9 @@ interface ListingOrder extends Partial<Omit<ListingPlan, 'details'>> {
  * One whole listing, with photos and papers: a live flat for sale unless told otherwise. What it
  * returns can be changed and sent to `submitListing` as an edit.
  */
-export async function plantListing(order: ListingOrder): Promise<Submission & { listingId: string }> {
+export async function plantListing(
+  order: ListingOrder,
+): Promise<Submission & { listingId: string }> {
   const { id = randomUUID(), status = 'live', at = seedContext().ports.now() } = order;
   const chance = createChance(id);
   const builderName = order.details?.isNewLaunch ? order.seller.name : null;

@@ -54,7 +54,10 @@ const meaningIn =
 
 /** Throws a `ValidationError` for the first cell at fault. */
 function detailsOf(cells: Cells): ListingDetails {
-  const read = <Value>(column: keyof Cells, reader: (text: string) => Value): NonNullable<Value> => {
+  const read = <Value>(
+    column: keyof Cells,
+    reader: (text: string) => Value,
+  ): NonNullable<Value> => {
     const text = cells[column].trim();
     const value = reader(text);
     if (value) return value;

@@ -32,7 +32,9 @@ function findHeader(lines: string[]): { index: number; delimiter: string } {
     .reduce((a, b) => (b.missing.length < a.missing.length ? b : a));
 
   if (best.missing.length === COLUMNS.length) {
-    throw new SetupError(`No header found. Save the table as UTF-8 CSV with: ${COLUMNS.join(', ')}.`);
+    throw new SetupError(
+      `No header found. Save the table as UTF-8 CSV with: ${COLUMNS.join(', ')}.`,
+    );
   }
   if (best.missing.length > 0) {
     throw new SetupError(`The table has no column for: ${best.missing.join(', ')}.`);

@@ -23,7 +23,12 @@ export const LAUNCH = {
   configurations: [2, 3],
 };
 
-export const photo = id => ({ id, kind: 'photo', storagePath: `${id}.jpg`, thumbPath: `${id}-s.jpg` });
+export const photo = id => ({
+  id,
+  kind: 'photo',
+  storagePath: `${id}.jpg`,
+  thumbPath: `${id}-s.jpg`,
+});
 export const video = id => ({ id, kind: 'video', storagePath: `${id}.mp4`, thumbPath: null });
 export const paper = (id, kind = 'saleDeed') => ({ id, kind, storagePath: `${id}.pdf` });
 

@@ -156,6 +156,10 @@ test.each([
 
 test('price per square foot, BHK band and position follow from the details', () => {
   const pin = { lat: 17.44, lng: 78.35 };
-  expect(deriveFields({ ...FLAT, pin, bhk: 7 })).toEqual({ ...pin, pricePerSqft: 5000, bhkBand: 5 });
+  expect(deriveFields({ ...FLAT, pin, bhk: 7 })).toEqual({
+    ...pin,
+    pricePerSqft: 5000,
+    bhkBand: 5,
+  });
   expect(deriveFields(PLOT)).toMatchObject({ lat: expect.closeTo(17.44, 1), bhkBand: null });
 });
