@@ -1,7 +1,7 @@
 import { seedSampleData } from '../seed/sampleData';
 import { beforeExit, runCommand, untilInterrupted } from './command';
 import { currentStack, webOrigin } from './environment';
-import { hasSavedData, markSeeded } from './savedData';
+import { hasSavedData, markWhole } from './savedData';
 import { startStack } from './startStack';
 
 runCommand(async () => {
@@ -14,8 +14,8 @@ runCommand(async () => {
   if (!hasSavedData(stack)) {
     console.log('Adding sample data…');
     await seedSampleData();
-    await markSeeded(stack);
   }
+  await markWhole(stack);
   console.log(`\nPakka is ready at ${webOrigin(stack)}\nCtrl-C saves your data and stops it.\n`);
   beforeExit(async () => console.log('\nSaving and stopping…'));
   return untilInterrupted();

@@ -11,7 +11,7 @@ import { offlineCliEnv, writeEmulatorConfig } from './emulatorConfig';
 import { needsAttention } from './emulatorOutput';
 import { emulatorEnv } from './environment';
 import { localPath, ROOT } from './paths';
-import { exportFolder } from './savedData';
+import { exportFolder, hasSavedData, importFolder } from './savedData';
 import { SetupError } from './setupError';
 
 interface Options {
@@ -24,7 +24,10 @@ export async function startEmulators(stack: StackAddress, options: Options): Pro
   const config = await writeEmulatorConfig(stack);
   const env = { ...process.env, ...emulatorEnv(stack), ...(await offlineCliEnv(stack)) };
   const args = ['--config', config, '--project', stack.projectId, '--only', options.only.join()];
-  if (options.keepData) args.push('--import', exportFolder(stack), '--export-on-exit');
+  if (options.keepData) {
+    args.push('--export-on-exit', exportFolder(stack));
+    if (hasSavedData(stack)) args.push('--import', importFolder(stack));
+  }
   const log = localPath(stack, 'emulators.log');
   writeFileSync(log, '');
 
