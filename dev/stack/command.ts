@@ -30,7 +30,7 @@ export function fail(error: unknown): void {
 /** Runs a command line's work, which gives the exit code, and then stops all that it started. */
 export function runCommand(work: () => Promise<number>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
-    process.on(signal, () => void exit(128 + constants.signals[signal]));
+    process.on(signal, () => exit(128 + constants.signals[signal]));
   }
   work().then(exit, fail);
 }

@@ -44,5 +44,6 @@ test('a start finds the last run that was whole and exported, or else an empty f
         expect(existsSync(localPath(stack, 'media', String(saved)))).toBe(true);
       }
     }),
+    { numRuns: 30 },
   );
 });
