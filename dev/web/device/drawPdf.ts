@@ -1,7 +1,10 @@
 import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
+import workerSource from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?raw';
 
-GlobalWorkerOptions.workerSrc = workerUrl;
+// Served by address, the worker would be given Vite's client, which needs a window.
+GlobalWorkerOptions.workerSrc = URL.createObjectURL(
+  new Blob([workerSource], { type: 'text/javascript' }),
+);
 
 /** About what a phone's screen has across. */
 const PAGE_PIXELS = 1200;

@@ -1,17 +1,7 @@
+/* startPanel.tsx sets the variables from the app's theme. */
 :root {
-  --desk: #e4e7e6;
-  --ground: #f4f5f5;
-  --card: #ffffff;
-  --line: #d5dad8;
-  --ink: #14231f;
-  --muted: #55625e;
-  --accent: #0b6b50;
-  --accent-soft: #e3f3ec;
-  --danger: #b3261e;
-  --shadow: #14231f40;
-
   color: var(--ink);
-  background: var(--desk);
+  background: var(--emptyPhoto);
   font:
     14px/1.45 system-ui,
     sans-serif;
@@ -45,7 +35,7 @@ button:disabled {
 }
 
 :focus-visible {
-  outline: 2px solid var(--accent);
+  outline: 2px solid var(--green);
   outline-offset: 1px;
 }
 
@@ -90,15 +80,15 @@ strong {
   left: 50%;
   translate: -50% -50%;
   border-radius: 36px;
-  background: var(--ink);
-  box-shadow: 0 24px 48px -16px var(--shadow);
+  background: var(--night);
+  box-shadow: 0 24px 48px -16px var(--scrim);
 }
 
 .phone iframe {
   display: block;
   border: 0;
   border-radius: 25px;
-  background: var(--ground);
+  background: var(--tile);
 }
 
 .phone figcaption {
@@ -117,8 +107,8 @@ strong {
   gap: 14px;
   padding: 20px;
   overflow-y: auto;
-  border-left: 1px solid var(--line);
-  background: var(--ground);
+  border-left: 1px solid var(--divider);
+  background: var(--tile);
 }
 
 .panel > header {
@@ -132,7 +122,7 @@ strong {
   gap: 8px;
   padding: 16px;
   border-radius: 18px;
-  background: var(--card);
+  background: var(--slab);
 }
 
 .row,
@@ -152,22 +142,22 @@ strong {
 }
 
 .problem {
-  color: var(--danger);
+  color: var(--red);
 }
 
 .action {
   min-height: 44px;
   padding: 0 16px;
   border-radius: 22px;
-  background: var(--ink);
-  color: var(--card);
+  background: var(--night);
+  color: var(--slab);
   font-weight: 600;
 }
 
 .choice {
   display: flex;
   border-radius: 22px;
-  background: var(--desk);
+  background: var(--emptyPhoto);
 }
 
 .choice button {
@@ -180,7 +170,7 @@ strong {
 }
 
 .choice button[aria-pressed='true'] {
-  background: var(--card) padding-box;
+  background: var(--slab) padding-box;
   color: var(--ink);
 }
 
@@ -198,14 +188,14 @@ strong {
 }
 
 .account:hover {
-  background: var(--ground);
+  background: var(--tile);
 }
 
 .tag {
   padding: 3px 0;
   border-radius: 8px;
-  background: var(--accent-soft);
-  color: var(--accent);
+  background: var(--greenTint);
+  color: var(--green);
   font-size: 12px;
   font-weight: 600;
   text-align: center;
@@ -215,12 +205,12 @@ strong {
 .sms {
   padding: 10px 12px;
   border-radius: 12px;
-  background: var(--accent-soft);
+  background: var(--greenTint);
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
 
 .sms + .sms {
   margin-top: 6px;
-  background: var(--ground);
+  background: var(--tile);
 }
