@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Chip from './Chip';
+import Row from './Row';
+
+export interface ChoicesProps<Value> {
+  label: string;
+  values: readonly Value[];
+  labelOf: (value: Value) => string;
+  /** One value makes radio buttons, and a list makes checkboxes. */
+  chosen: Value | readonly Value[] | null | undefined;
+  onChoose: (value: Value) => void;
+  /** Stretches the chips to fill each line, as segments. */
+  segmented?: boolean;
+}
+
+export default function Choices<Value extends string | number>({
+  label,
+  values,
+  labelOf,
+  chosen,
+  onChoose,
+  segmented,
+}: ChoicesProps<Value>): ReactElement {
+  const several = Array.isArray(chosen);
+  return (
+    <Row wrap role={several ? 'group' : 'radiogroup'} aria-label={label}>
+      {values.map(value => (
+        <Chip
+          key={value}
+          role={several ? 'checkbox' : 'radio'}
+          label={labelOf(value)}
+          selected={several ? chosen.includes(value) : chosen === value}
+          onPress={() => onChoose(value)}
+          style={segmented && styles.segment}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flexGrow: 1 },
+});

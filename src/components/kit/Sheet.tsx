@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { theme } from '../../constants/theme';
+import RoundButton from './RoundButton';
+import Row from './Row';
+import Words from './Words';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Takes the full height, for content that grows and shrinks as the user types. */
+  tall?: boolean;
+}
+
+/** A bottom sheet, open for as long as it is rendered. */
+export default function Sheet({ title, onClose, children, footer, tall }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const clearOfBars = { marginTop: top + theme.space.xl, paddingBottom: bottom };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, tall && styles.tall, clearOfBars]}>
+          <View style={styles.handle} />
+          <Row style={styles.head}>
+            <Words type="section" role="heading" centered style={styles.title}>
+              {title}
+            </Words>
+            <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <Row style={styles.footer}>{footer}</Row>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: theme.radius.slab,
+    borderTopRightRadius: theme.radius.slab,
+    backgroundColor: theme.colors.slab,
+  },
+  tall: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 34,
+    height: 4,
+    marginTop: theme.space.sm,
+    borderRadius: theme.radius.round,
+    backgroundColor: theme.colors.divider,
+  },
+  head: { paddingHorizontal: theme.space.sm },
+  title: { flex: 1, marginLeft: theme.size.target + theme.space.sm },
+  content: { gap: theme.space.md, padding: theme.space.lg, paddingTop: theme.space.sm },
+  footer: { padding: theme.space.lg, paddingTop: theme.space.sm },
+});

@@ -1,0 +1,3 @@
+import { useAppSelector } from './useStore';
+
+export const useOnline = (): boolean => useAppSelector(state => state.phone.online);

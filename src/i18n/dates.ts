@@ -1,0 +1,24 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enIN } from 'date-fns/locale/en-IN';
+import { hi } from 'date-fns/locale/hi';
+import { te } from 'date-fns/locale/te';
+import { parseISO } from 'date-fns/parseISO';
+import { toAsciiDigits } from '../../domain/digits';
+import type { Language } from '../../domain/language';
+import { MINUTE, type Millis } from '../../domain/time';
+
+const LOCALES = { en: enIN, hi, te };
+
+export const wordDate = (at: Millis, lang: Language): string =>
+  format(at, lang === 'en' ? 'd MMM yyyy' : 'd MMMM yyyy', { locale: LOCALES[lang] });
+
+export const wordMonth = (isoDate: string, lang: Language): string =>
+  format(parseISO(isoDate), 'MMMM yyyy', { locale: LOCALES[lang] });
+
+/** "3 hours ago". Never less than a minute, so a phone's slow clock cannot put it in the future. */
+export function wordAgo(at: Millis, lang: Language): string {
+  const now = Math.max(Date.now(), at + MINUTE);
+  // The Hindi locale writes Devanagari digits, which the rest of the app does not.
+  return toAsciiDigits(formatDistanceStrict(at, now, { locale: LOCALES[lang], addSuffix: true }));
+}

@@ -1,0 +1,40 @@
+import { inEveryLanguage } from '../../../domain/language';
+
+export const dashboard = inEveryLanguage({
+  en: {
+    title: 'My listings',
+    add: 'List a property',
+    empty: 'No listings yet',
+    emptyText: 'Listing is free and takes a few minutes.',
+    untitled: 'Untitled listing',
+    resume: 'Continue',
+    withdraw: 'Withdraw',
+    withdrawText: 'It leaves search at once. You can relist it later.',
+    withdrawReason: 'Reason',
+    withdrawReasons: { sold: 'Sold', let: 'Let', other: 'Other' },
+  },
+  hi: {
+    title: 'मेरी लिस्टिंग',
+    add: 'प्रॉपर्टी लिस्ट करें',
+    empty: 'अभी कोई लिस्टिंग नहीं',
+    emptyText: 'लिस्टिंग मुफ़्त है और कुछ ही मिनट लगते हैं।',
+    untitled: 'बिना शीर्षक की लिस्टिंग',
+    resume: 'जारी रखें',
+    withdraw: 'वापस लें',
+    withdrawText: 'यह तुरंत खोज से हट जाएगी। बाद में फिर लिस्ट कर सकते हैं।',
+    withdrawReason: 'कारण',
+    withdrawReasons: { sold: 'बिक गई', let: 'किराये पर दी', other: 'अन्य' },
+  },
+  te: {
+    title: 'నా లిస్టింగ్‌లు',
+    add: 'ఆస్తిని లిస్ట్ చేయండి',
+    empty: 'ఇంకా లిస్టింగ్‌లు లేవు',
+    emptyText: 'లిస్టింగ్ ఉచితం, కొన్ని నిమిషాలే పడుతుంది.',
+    untitled: 'శీర్షిక లేని లిస్టింగ్',
+    resume: 'కొనసాగించండి',
+    withdraw: 'ఉపసంహరించండి',
+    withdrawText: 'ఇది వెంటనే సెర్చ్ నుంచి పోతుంది. తర్వాత మళ్లీ లిస్ట్ చేయవచ్చు.',
+    withdrawReason: 'కారణం',
+    withdrawReasons: { sold: 'అమ్ముడైంది', let: 'అద్దెకు ఇచ్చాం', other: 'ఇతరం' },
+  },
+});

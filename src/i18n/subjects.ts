@@ -1,0 +1,32 @@
+import { VOCABULARY as words } from '../../domain/wording/vocabulary';
+import { common } from './strings/common';
+import { dashboard } from './strings/dashboard';
+import { editor } from './strings/editor';
+import { files } from './strings/files';
+import { legal } from './strings/legal';
+import { listing } from './strings/listing';
+import { problems } from './strings/problems';
+import { profile } from './strings/profile';
+import { refusals } from './strings/refusals';
+import { review } from './strings/review';
+import { search } from './strings/search';
+import { signIn } from './strings/signIn';
+import { verification } from './strings/verification';
+
+/** A string's key starts with its subject: `t('signIn.sendCode')`. */
+export const SUBJECTS = {
+  common,
+  dashboard,
+  editor,
+  files,
+  legal,
+  listing,
+  problems,
+  profile,
+  refusals,
+  review,
+  search,
+  signIn,
+  verification,
+  words,
+};

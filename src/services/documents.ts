@@ -1,0 +1,90 @@
+import {
+  collection,
+  collectionGroup,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+  type DocumentSnapshot,
+  type Query,
+  type Unsubscribe,
+} from 'firebase/firestore';
+import type { QuerySpec } from '../../domain/queries/querySpec';
+import { withDeadline } from './deadline';
+import type { Firebase } from './firebase';
+
+/*
+ * Offline, Firestore answers from an empty cache as if there were no rows. Everything here takes
+ * only the server's answers, so that "unreachable" is never mistaken for "none".
+ */
+
+/** Reports a value, then each change of it, until it is stopped. */
+export type Watch<Value> = (
+  onValue: (value: Value) => void,
+  onError: (error: unknown) => void,
+) => Unsubscribe;
+
+function withMillis(value: unknown): unknown {
+  if (value === null || typeof value !== 'object') return value;
+  if (value instanceof Timestamp) return value.toMillis();
+  if (Array.isArray(value)) return value.map(withMillis);
+  return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, withMillis(field)]));
+}
+
+const entityOf = <Entity>(snapshot: DocumentSnapshot): Entity =>
+  withMillis(snapshot.data({ serverTimestamps: 'estimate' }) ?? null) as Entity;
+
+function toQuery({ firestore }: Firebase, spec: QuerySpec): Query {
+  return query(
+    spec.acrossParents ? collectionGroup(firestore, spec.from) : collection(firestore, spec.from),
+    ...(spec.where ?? []).map(([field, operator, value]) => where(field, operator, value)),
+    ...(spec.orderBy ?? []).map(ordering => orderBy(...ordering)),
+    ...(spec.startAfter ? [startAfter(...spec.startAfter)] : []),
+    ...(spec.limit ? [limit(spec.limit)] : []),
+  );
+}
+
+export async function readDocument<Entity>(
+  firebase: Firebase,
+  path: string,
+): Promise<Entity | null> {
+  return entityOf(await withDeadline(getDocFromServer(doc(firebase.firestore, path))));
+}
+
+export async function readQuery<Entity>(firebase: Firebase, spec: QuerySpec): Promise<Entity[]> {
+  const { docs } = await withDeadline(getDocsFromServer(toQuery(firebase, spec)));
+  return docs.map(entityOf<Entity>);
+}
+
+export function watchDocument<Entity>(firebase: Firebase, path: string): Watch<Entity | null> {
+  return (onValue, onError) =>
+    onSnapshot(
+      doc(firebase.firestore, path),
+      { includeMetadataChanges: true },
+      snapshot => {
+        if (!snapshot.metadata.fromCache) onValue(entityOf(snapshot));
+      },
+      onError,
+    );
+}
+
+export function watchQuery<Entity>(firebase: Firebase, spec: QuerySpec): Watch<Entity[]> {
+  return (onValue, onError) =>
+    onSnapshot(
+      toQuery(firebase, spec),
+      { includeMetadataChanges: true },
+      ({ docs, metadata }) => {
+        if (!metadata.fromCache) onValue(docs.map(entityOf<Entity>));
+      },
+      onError,
+    );
+}
+
+/** An id made on the phone, so that sending a thing again cannot make a second one. */
+export const newId = ({ firestore }: Firebase): string => doc(collection(firestore, 'ids')).id;

@@ -1,0 +1,27 @@
+import type { Listing } from '../../../domain/listing/listing';
+import type { Page } from '../../../domain/queries/querySpec';
+import type { Search } from '../../../domain/queries/searchQueries';
+import { searchPage } from '../../../domain/search/searchPage';
+import { cursorAt, type SearchCursor } from '../../../domain/search/sortOrders';
+import { readQuery } from '../../services/documents';
+import { readListing } from '../../services/listings';
+import { api } from './api';
+import { pagedBy, reading } from './endpointKinds';
+
+export const searchApi = api.injectEndpoints({
+  endpoints: build => ({
+    search: build.infiniteQuery<Page<Listing>, Search, SearchCursor | null>({
+      infiniteQueryOptions: pagedBy(cursorAt),
+      queryFn: reading(({ firebase }, { queryArg, pageParam }) =>
+        searchPage(spec => readQuery(firebase, spec), queryArg, pageParam),
+      ),
+      providesTags: ['Listings'],
+    }),
+    listing: build.query({
+      queryFn: reading(({ firebase }, id: string) => readListing(firebase, id)),
+      providesTags: ['Listings'],
+    }),
+  }),
+});
+
+export const { useSearchInfiniteQuery, useListingQuery } = searchApi;

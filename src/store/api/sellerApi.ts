@@ -1,0 +1,34 @@
+import type { SellerListing } from '../../../domain/listing/listing';
+import { listingsOfSeller } from '../../../domain/queries/sellerQueries';
+import { watchQuery } from '../../services/documents';
+import { readDossier } from '../../services/listings';
+import { api } from './api';
+import { calling, reading, watching } from './endpointKinds';
+
+export const {
+  useSellerListingsQuery,
+  useDossierQuery,
+  useSubmitListingMutation,
+  useWithdrawListingMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    sellerListings: build.query<SellerListing[], string>(
+      watching(({ firebase }, sellerId: string) =>
+        watchQuery<SellerListing>(firebase, listingsOfSeller(sellerId)),
+      ),
+    ),
+    // Nobody should edit or judge an old copy, so it is not kept.
+    dossier: build.query({
+      queryFn: reading(({ firebase }, listingId: string) => readDossier(firebase, listingId)),
+      keepUnusedDataFor: 0,
+    }),
+    submitListing: build.mutation({
+      queryFn: calling('submitListing'),
+      invalidatesTags: ['Listings'],
+    }),
+    withdrawListing: build.mutation({
+      queryFn: calling('withdrawListing'),
+      invalidatesTags: ['Listings'],
+    }),
+  }),
+});

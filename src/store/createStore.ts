@@ -1,0 +1,32 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { rememberEnhancer, rememberReducer } from 'redux-remember';
+import type { Services } from '../services/services';
+import { api } from './api/api';
+import { sendLanguageToProfile } from './effects/language';
+import { runUploadQueue } from './effects/uploadQueue';
+import { PERSISTED, rootReducer, type RootState } from './rootReducer';
+import type { AppDispatch } from './storeTypes';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+const EFFECTS = [runUploadQueue, sendLanguageToProfile];
+
+export function createStore(services: Services): AppStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  for (const effect of EFFECTS) effect(listeners.startListening);
+
+  return configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: defaults =>
+      // The two development checks walk the whole state on each action, too slow for long results.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+    enhancers: defaults =>
+      defaults().concat(rememberEnhancer(services.storage, PERSISTED, { prefix: 'pakka.' })),
+  });
+}

@@ -1,0 +1,71 @@
+import { FILE_RULES } from '../../../domain/files';
+import { SECOND } from '../../../domain/time';
+import { purposeOf, type Attachment } from '../../services/attachments';
+import { uploadFile } from '../../services/uploadFile';
+import type { MediaStore } from '../../services/vendors';
+import type { RootState } from '../rootReducer';
+import { partStored, uploadStateChanged } from '../slices/attachmentsSlice';
+import { uploadProgressed } from '../slices/progressSlice';
+import type { AppThunk, Listen } from '../storeTypes';
+
+export const PARALLEL_UPLOADS = 4;
+/** The pause before each try. After the last, the upload fails and waits for Retry. */
+export const PAUSES = [0, 1 * SECOND, 4 * SECOND];
+
+const find = (state: RootState, id: string): Attachment | undefined =>
+  state.attachments.find(attachment => attachment.id === id);
+
+function nextInLine({ attachments, phone }: RootState): Attachment | undefined {
+  const running = attachments.filter(({ uploadState }) => uploadState === 'uploading');
+  if (!phone.online || running.length >= PARALLEL_UPLOADS) return undefined;
+  return attachments.find(({ uploadState }) => uploadState === 'local');
+}
+
+/** Sends whichever of an attachment's parts the store does not have yet. */
+const sendParts =
+  (store: MediaStore, id: string, signal: AbortSignal): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { device }) => {
+    for (const part of ['thumb', 'file'] as const) {
+      const attachment = find(getState(), id);
+      const unsent = attachment?.[part];
+      if (!attachment || !unsent?.keptName || unsent.storagePath) continue;
+      const uri = await device.files.uriOf(unsent.keptName);
+      if (signal.aborted) return;
+      const { visibility } = FILE_RULES[purposeOf(attachment.kind)];
+      const upload = { uri, visibility, signal, contentType: attachment.contentType };
+      const storagePath = await uploadFile(store, upload, fraction => {
+        if (part === 'file') dispatch(uploadProgressed({ id, fraction }));
+      });
+      dispatch(partStored({ id, part, storagePath }));
+    }
+  };
+
+export function runUploadQueue(listen: Listen): void {
+  listen({
+    predicate: (_, state) => !!nextInLine(state),
+    async effect(_, { dispatch, getState, extra, fork, condition }) {
+      const store = extra.vendors.mediaStore;
+      const id = nextInLine(getState())?.id;
+      if (!store || !id) return;
+      dispatch(uploadStateChanged({ id, state: 'uploading' }));
+
+      const sending = fork(async ({ delay, signal }) => {
+        await extra.firebase.auth.authStateReady();
+        for (const pause of PAUSES) {
+          await delay(pause);
+          const [attempt] = await Promise.allSettled([dispatch(sendParts(store, id, signal))]);
+          if (attempt.status === 'fulfilled') return 'done' as const;
+        }
+        return 'failed' as const;
+      });
+      // Rejects when this effect ends first, and then there is nothing left to cancel.
+      condition((__, state) => !state.phone.online || !find(state, id)).then(
+        sending.cancel,
+        () => {},
+      );
+
+      const result = await sending.result;
+      dispatch(uploadStateChanged({ id, state: result.status === 'ok' ? result.value : 'local' }));
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { attachmentsSlice } from './slices/attachmentsSlice';
+import { draftsSlice } from './slices/draftsSlice';
+import { phoneSlice } from './slices/phoneSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { progressSlice } from './slices/progressSlice';
+import { searchSlice } from './slices/searchSlice';
+import { sessionSlice, userChanged } from './slices/sessionSlice';
+import { toastSlice } from './slices/toastSlice';
+
+/** The version of what is persisted. A release that changes its shape raises this and migrates. */
+const STORED_FORMAT = 1;
+
+const slices = combineSlices(
+  { format: (stored: number = STORED_FORMAT) => stored },
+  api,
+  attachmentsSlice,
+  draftsSlice,
+  phoneSlice,
+  preferencesSlice,
+  progressSlice,
+  searchSlice,
+  sessionSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof slices>;
+
+export const PERSISTED: (keyof RootState)[] = [
+  'format',
+  'attachments',
+  'drafts',
+  'preferences',
+  'search',
+  'session',
+];
+
+/** State belongs to one user unless it is named here, so a new slice is wiped by default. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && userChanged.match(action)) {
+    return slices({ phone: state.phone, preferences: state.preferences, api: state.api }, action);
+  }
+  return slices(state, action);
+}

@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED } from 'redux-remember';
+import type { UploadState } from '../../../domain/listing/listing';
+import type { Attachment } from '../../services/attachments';
+
+/** Every unsent form's files, in display order. This list is also the upload queue. */
+export const attachmentsSlice = createSlice({
+  name: 'attachments',
+  initialState: [] as Attachment[],
+  reducers: {
+    attachmentsAdded: (all, { payload }: PayloadAction<Attachment[]>) => [...all, ...payload],
+    attachmentsDropped: (all, { payload }: PayloadAction<string[]>) =>
+      all.filter(({ id }) => !payload.includes(id)),
+    uploadStateChanged(all, { payload }: PayloadAction<{ id: string; state: UploadState }>) {
+      const attachment = all.find(({ id }) => id === payload.id);
+      if (attachment) attachment.uploadState = payload.state;
+    },
+    partStored(
+      all,
+      { payload }: PayloadAction<{ id: string; part: 'file' | 'thumb'; storagePath: string }>,
+    ) {
+      const part = all.find(({ id }) => id === payload.id)?.[payload.part];
+      if (part) part.storagePath = payload.storagePath;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(REMEMBER_REHYDRATED, all => {
+      for (const interrupted of all.filter(({ uploadState }) => uploadState === 'uploading')) {
+        interrupted.uploadState = 'local';
+      }
+    }),
+});
+
+export const { attachmentsAdded, attachmentsDropped, uploadStateChanged, partStored } =
+  attachmentsSlice.actions;

@@ -1,0 +1,12 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/services';
+import type { RootState } from './rootReducer';
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type Listen = TypedStartListening<RootState, AppDispatch, Services>;

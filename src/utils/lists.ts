@@ -1,0 +1,5 @@
+export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
+  items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+
+export const isOneOf = <Item>(items: readonly Item[], value: unknown): value is Item =>
+  items.some(item => item === value);
