@@ -42,3 +42,11 @@ body {
   width: 100%;
   margin-bottom: 8px;
 }
+
+input[type='date'] {
+  min-height: 52px;
+  padding: 0 14px;
+  border: 1px solid gray;
+  border-radius: 14px;
+  font: 16px system-ui;
+}

@@ -7,8 +7,10 @@ import { CODE_LENGTH } from '../signInCode';
 import { CHOSEN_ROLES } from '../user';
 import { defineCall, returns } from './defineCall';
 
+export const MAX_TYPED_PHONE_LENGTH = 40;
+
 /** As it was typed: the server decides which countries it serves. */
-const phone = string().required().max(40);
+const phone = string().defined().max(MAX_TYPED_PHONE_LENGTH);
 
 export const newProfileSchema = object({
   name: nameField(),

@@ -12,7 +12,7 @@ export interface CallTerms<Who extends Access, Input extends AnyObjectSchema, Re
   perHour: Who extends 'anyone' ? null : number;
 }
 
-export const returns = <Result = null>(): Result | undefined => undefined;
+export const returns = <Result = null>(): NoInfer<Result> | undefined => undefined;
 
 export function defineCall<Who extends Access, Input extends AnyObjectSchema, Result>(
   terms: CallTerms<Who, Input, Result>,

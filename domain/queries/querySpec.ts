@@ -57,3 +57,6 @@ export const toPage = <Item>(rows: Item[]): Page<Item> => ({
   items: rows.slice(0, PAGE_SIZE),
   hasMore: rows.length > PAGE_SIZE,
 });
+
+export const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }): Item[] =>
+  pages.flatMap(page => page.items);

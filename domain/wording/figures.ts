@@ -1,6 +1,7 @@
 import { SQFT_PER_SQYD } from '../area';
 import type { Language } from '../language';
 import type { ListingDetails, Mode } from '../listing/details';
+import { localityLabel } from '../localities/localities';
 import { formatRupees, groupDigits, inLakhsAndCrores, pricePerSqft } from '../money';
 import { VOCABULARY } from './vocabulary';
 
@@ -48,3 +49,9 @@ export function wordKind(
   const name = VOCABULARY[lang].type[type];
   return bhk ? `${bhk} BHK ${name}` : name;
 }
+
+/** "2 BHK Apartment · Kondapur" */
+export const wordSummary = (
+  details: Pick<ListingDetails, 'type' | 'bhk' | 'locality'>,
+  lang: Language,
+): string => `${wordKind(details, lang)} · ${localityLabel(details.locality, lang)}`;

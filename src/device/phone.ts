@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 import type { Services } from '../services/services';
+import DayPicker from './DayPicker';
 import { keptFiles } from './keptFiles';
 import { createKeychainStorage } from './keychainStorage';
 import PdfView from './PdfView';
@@ -19,7 +20,7 @@ export function openPhone(): Phone {
 
   const storage = createAsyncStorage('pakka');
   return {
-    device: { pickers, files: keptFiles, vibrate, PdfView },
+    device: { pickers, files: keptFiles, vibrate, PdfView, DayPicker },
     storage,
     persistence: getReactNativePersistence(createKeychainStorage(storage)),
   };

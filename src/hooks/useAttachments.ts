@@ -4,7 +4,7 @@ import { Refusal } from '../../domain/refusal';
 import { useServices } from '../contexts/ServicesContext';
 import type { Attachment, AttachmentKind } from '../services/attachments';
 import type { PickedFile, Pickers } from '../services/device';
-import { attach } from '../store/effects/attachments';
+import { attach, attachmentsOf } from '../store/effects/attachments';
 import { useAppDispatch, useAppSelector } from './useStore';
 import { useToast } from './useToast';
 
@@ -22,14 +22,11 @@ export function useAttachments(formId: string): FormAttachments {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [batches, setBatches] = useState(0);
-  const all = useAppSelector(
-    state => state.attachments.filter(attachment => attachment.formId === formId),
-    shallowEqual,
-  );
+  const all = useAppSelector(state => attachmentsOf(state, formId), shallowEqual);
 
   const add: FormAttachments['add'] = async (kind, pick) => {
-    if (!vendors.mediaStore) throw new Refusal('mediaUnavailable');
     const picked = await pick(device.pickers);
+    if (!vendors.mediaStore) throw new Refusal('mediaUnavailable');
     setBatches(count => count + 1);
     await dispatch(attach(formId, kind, picked)).finally(() => setBatches(count => count - 1));
   };

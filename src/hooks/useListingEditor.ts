@@ -11,8 +11,8 @@ import {
   type ListingFormValues,
 } from '../services/listingForm';
 import { useSubmitListingMutation } from '../store/api/sellerApi';
-import { release } from '../store/effects/attachments';
-import { draftChanged, draftClosed, type Draft } from '../store/slices/draftsSlice';
+import { closeDraft } from '../store/effects/drafts';
+import { draftChanged, type Draft } from '../store/slices/draftsSlice';
 import { isOneOf } from '../utils/lists';
 import { useAttachments, type FormAttachments } from './useAttachments';
 import { useSchemaForm } from './useSchemaForm';
@@ -38,6 +38,7 @@ export type ListingForm = UseFormReturn<ListingFormValues, unknown, ListingFormO
 
 export interface ListingEditor {
   form: ListingForm;
+  details: ListingFormValues['details'];
   attachments: FormAttachments;
   missingPapers: PaperKind[][];
   step: Step;
@@ -69,7 +70,6 @@ export function useListingEditor({ listingId, values }: Draft): ListingEditor {
             draftChanged({
               listingId,
               values: JSON.parse(JSON.stringify(state.values)),
-              changedAt: Date.now(),
             }),
           ),
       }),
@@ -90,12 +90,12 @@ export function useListingEditor({ listingId, values }: Draft): ListingEditor {
     if (!data) return;
     navigation.goBack();
     toast.success(t(`editor.sent.${data.status}`));
-    dispatch(draftClosed(listingId));
-    void dispatch(release(all));
+    dispatch(closeDraft(listingId));
   };
 
   return {
     form,
+    details: values.details,
     attachments,
     missingPapers,
     step,

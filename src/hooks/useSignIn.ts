@@ -11,12 +11,14 @@ export interface SentCode {
 }
 
 export interface SignIn {
+  typedPhone: string;
+  typePhone: (text: string) => void;
   /** Null while the user is still giving their number. */
   sent: SentCode | null;
   error: unknown;
   sending: boolean;
   verifying: boolean;
-  sendCode: (phone: string) => Promise<void>;
+  sendCode: () => Promise<void>;
   verify: (code: string) => Promise<void>;
   changeNumber: () => void;
 }
@@ -24,19 +26,25 @@ export interface SignIn {
 export function useSignIn(): SignIn {
   const lang = useLanguage();
   const { device } = useServices();
+  const [typedPhone, setTypedPhone] = useState('');
   const [sent, setSent] = useState<SentCode | null>(null);
   const [requestCode, request] = useRequestCodeMutation();
   const [signIn, attempt] = useSignInMutation();
 
   return {
+    typedPhone,
+    typePhone(text) {
+      if (request.isError) request.reset();
+      setTypedPhone(text);
+    },
     sent,
     error: attempt.error ?? request.error,
     sending: request.isLoading,
     verifying: attempt.isLoading || attempt.isSuccess,
-    async sendCode(phone) {
+    async sendCode() {
       if (request.isLoading) return;
       attempt.reset();
-      const { data } = await requestCode({ phone, lang });
+      const { data } = await requestCode({ phone: typedPhone, lang });
       if (data) setSent({ phone: data.phone, resendAt: Date.now() + RESEND_DELAY });
       else device.vibrate('warning');
     },

@@ -33,6 +33,15 @@ export interface PdfViewProps {
   onError: () => void;
 }
 
+export interface DayPickerProps {
+  label: string;
+  value: Date;
+  earliest?: Date;
+  onChoose: (day: Date) => void;
+  /** Follows a choice too. */
+  onClose: () => void;
+}
+
 /** What the app needs from the thing that it runs on. An entry point hands it in. */
 export interface Device {
   pickers: Pickers;
@@ -41,4 +50,6 @@ export interface Device {
   vibrate: (outcome: 'success' | 'warning' | 'error') => void;
   /** Fills its parent. */
   PdfView: ComponentType<PdfViewProps>;
+  /** Open for as long as it is rendered. */
+  DayPicker: ComponentType<DayPickerProps>;
 }

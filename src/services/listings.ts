@@ -1,35 +1,56 @@
-import type { Listing, Paper } from '../../domain/listing/listing';
+import type {
+  Listing,
+  ListingMedia,
+  Media,
+  Paper,
+  SellerListing,
+} from '../../domain/listing/listing';
 import type { Ownership } from '../../domain/listing/submission';
-import { papersOfListing } from '../../domain/queries/sellerQueries';
+import { partsOfListing, type ListingKey } from '../../domain/queries/sellerQueries';
 import { Refusal } from '../../domain/refusal';
 import { readDocument, readQuery } from './documents';
 import type { Firebase } from './firebase';
 import { factsOf } from './refusals';
 
-/** Null when the listing is gone or no longer live, which the rules both answer with a denial. */
-export async function readListing(firebase: Firebase, id: string): Promise<Listing | null> {
+/** The rules answer with a denial both for a listing that is gone and for one no longer live. */
+async function unlessDenied<Value>(reading: Promise<Value>): Promise<Value | null> {
   try {
-    return await readDocument<Listing>(firebase, `listings/${id}`);
+    return await reading;
   } catch (error) {
     if (factsOf(error).code === 'forbidden') return null;
     throw error;
   }
 }
 
+export const readListing = (firebase: Firebase, id: string): Promise<Listing | null> =>
+  unlessDenied(readDocument<Listing>(firebase, `listings/${id}`));
+
 /** A listing with the parts that only its seller and reviewers may read. */
 export interface Dossier {
-  listing: Listing;
+  listing: SellerListing;
   ownership: Ownership;
+  media: ListingMedia[];
   papers: Paper[];
 }
 
-export async function readDossier(firebase: Firebase, id: string): Promise<Dossier> {
-  const [listing, ownership, papers] = await Promise.all([
-    readListing(firebase, id),
-    readDocument<Ownership>(firebase, `listings/${id}/private/ownership`),
-    readQuery<Paper>(firebase, papersOfListing(id)),
-  ]);
+export async function readDossier(firebase: Firebase, key: ListingKey): Promise<Dossier> {
+  const path = `listings/${key.listingId}`;
+  const [listing, ownership, papers = []] =
+    (await unlessDenied(
+      Promise.all([
+        readDocument<SellerListing>(firebase, path),
+        readDocument<Ownership>(firebase, `${path}/private/ownership`),
+        readQuery<Paper>(firebase, partsOfListing('papers', key)),
+      ]),
+    )) ?? [];
   if (!listing || !ownership) throw new Refusal('notFound');
+
+  const media =
+    listing.status === 'draft'
+      ? (await readQuery<Media>(firebase, partsOfListing('media', key))).sort(
+          (a, b) => a.order - b.order,
+        )
+      : listing.media;
   const { ownerName, surveyNumber, doorNumber } = ownership;
-  return { listing, ownership: { ownerName, surveyNumber, doorNumber }, papers };
+  return { listing, ownership: { ownerName, surveyNumber, doorNumber }, media, papers };
 }

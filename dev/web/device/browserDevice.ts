@@ -1,4 +1,5 @@
 import type { Device } from '../../../src/services/device';
+import DayPicker from './DayPicker';
 import { createKeptFiles } from './keptFiles';
 import PdfView from './PdfView';
 import { pickers } from './pickers';
@@ -12,5 +13,6 @@ export function createBrowserDevice(phoneName: string): Device {
     // Safari and Firefox have no Vibration API.
     vibrate: outcome => navigator.vibrate?.(VIBRATIONS[outcome]),
     PdfView,
+    DayPicker,
   };
 }

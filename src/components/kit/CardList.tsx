@@ -3,18 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import type { Paged } from '../../hooks/loadable';
 import { useOnline } from '../../hooks/useOnline';
 import { wordRefusal } from '../../i18n/wordRefusal';
 import ActionButton from './ActionButton';
 import Notice from './Notice';
-import NotLoaded, { type Loadable } from './NotLoaded';
+import NotLoaded from './NotLoaded';
 import Waiting from './Waiting';
-
-interface Paged extends Loadable {
-  hasNextPage?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => unknown;
-}
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: Paged;

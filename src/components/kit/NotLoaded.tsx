@@ -1,16 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Loadable } from '../../hooks/loadable';
 import { useOnline } from '../../hooks/useOnline';
 import { wordRefusal } from '../../i18n/wordRefusal';
 import ActionButton from './ActionButton';
 import Signpost from './Signpost';
 import Waiting from './Waiting';
-
-export interface Loadable {
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
 
 /** What a screen shows while it has no data: a spinner, the offline state or the failure. */
 export default function NotLoaded({ query }: { query: Loadable }): ReactElement {

@@ -23,7 +23,12 @@ export const common = inEveryLanguage({
     crashTitle: 'Something went wrong',
     crashText: 'Your drafts are safe and you are still signed in.',
     restart: 'Restart Pakka',
-    tabs: { Home: 'Home', Profile: 'Profile' },
+    tabs: {
+      Home: 'Home',
+      Profile: 'Profile',
+    },
+    nextPicture: 'Next picture',
+    previousPicture: 'Previous picture',
   },
   hi: {
     back: 'पीछे',
@@ -47,7 +52,12 @@ export const common = inEveryLanguage({
     crashTitle: 'कुछ गड़बड़ हो गई',
     crashText: 'आपके ड्राफ़्ट सुरक्षित हैं और आप अब भी साइन इन हैं।',
     restart: 'पक्का फिर से खोलें',
-    tabs: { Home: 'होम', Profile: 'प्रोफ़ाइल' },
+    tabs: {
+      Home: 'होम',
+      Profile: 'प्रोफ़ाइल',
+    },
+    nextPicture: 'अगली तस्वीर',
+    previousPicture: 'पिछली तस्वीर',
   },
   te: {
     back: 'వెనుకకు',
@@ -71,6 +81,11 @@ export const common = inEveryLanguage({
     crashTitle: 'ఏదో పొరపాటు జరిగింది',
     crashText: 'మీ డ్రాఫ్ట్‌లు భద్రంగా ఉన్నాయి. మీరు ఇంకా సైన్ ఇన్‌లోనే ఉన్నారు.',
     restart: 'పక్కాను మళ్లీ తెరవండి',
-    tabs: { Home: 'హోమ్', Profile: 'ప్రొఫైల్' },
+    tabs: {
+      Home: 'హోమ్',
+      Profile: 'ప్రొఫైల్',
+    },
+    nextPicture: 'తర్వాతి చిత్రం',
+    previousPicture: 'మునుపటి చిత్రం',
   },
 });

@@ -28,7 +28,11 @@ export const editor = inEveryLanguage({
     privateNote: 'Private: only you and our reviewers see this.',
     submit: 'Submit for review',
     save: 'Save changes',
-    sent: { pending: 'Sent for review', live: 'Saved. Your listing is still live.' },
+    sent: {
+      pending: 'Sent for review',
+      live: 'Saved. Your listing is still live.',
+    },
+    previous: 'Previous',
   },
   hi: {
     newTitle: 'नई लिस्टिंग',
@@ -57,13 +61,22 @@ export const editor = inEveryLanguage({
     privateNote: 'निजी: इसे केवल आप और हमारे समीक्षक देखते हैं।',
     submit: 'समीक्षा के लिए भेजें',
     save: 'बदलाव सहेजें',
-    sent: { pending: 'समीक्षा के लिए भेज दी गई', live: 'सहेज लिया। आपकी लिस्टिंग अब भी लाइव है।' },
+    sent: {
+      pending: 'समीक्षा के लिए भेज दी गई',
+      live: 'सहेज लिया। आपकी लिस्टिंग अब भी लाइव है।',
+    },
+    previous: 'पिछला',
   },
   te: {
     newTitle: 'కొత్త లిస్టింగ్',
     editTitle: 'లిస్టింగ్ మార్చండి',
     step: 'దశ {{number}} / 4',
-    steps: { place: 'ఏమిటి, ఎక్కడ', figures: 'విస్తీర్ణం, ధర', words: 'శీర్షిక, వివరణ', files: 'ఫోటోలు, పత్రాలు' },
+    steps: {
+      place: 'ఏమిటి, ఎక్కడ',
+      figures: 'విస్తీర్ణం, ధర',
+      words: 'శీర్షిక, వివరణ',
+      files: 'ఫోటోలు, పత్రాలు',
+    },
     isNewLaunch: 'ఇది బిల్డర్ కొత్త లాంచ్',
     addressHint: 'ఇది కొనుగోలుదారులకు కనిపిస్తుంది. ఇంటి నంబర్ రాయకండి.',
     areaHint: 'ఉదా: 1200 చ.అ., 200 గజాలు, 2 ఎకరాలు',
@@ -81,6 +94,10 @@ export const editor = inEveryLanguage({
     privateNote: 'గోప్యం: మీకు, మా సమీక్షకులకు మాత్రమే కనిపిస్తుంది.',
     submit: 'సమీక్షకు పంపండి',
     save: 'మార్పులు సేవ్ చేయండి',
-    sent: { pending: 'సమీక్షకు పంపాం', live: 'సేవ్ అయింది. మీ లిస్టింగ్ లైవ్‌లోనే ఉంది.' },
+    sent: {
+      pending: 'సమీక్షకు పంపాం',
+      live: 'సేవ్ అయింది. మీ లిస్టింగ్ లైవ్‌లోనే ఉంది.',
+    },
+    previous: 'మునుపటిది',
   },
 });

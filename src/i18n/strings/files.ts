@@ -28,6 +28,7 @@ export const files = inEveryLanguage({
       failed: 'Upload failed',
     },
     unfinished: 'Some files have not been uploaded yet.',
+    open: 'Open {{name}}',
   },
   hi: {
     kinds: {
@@ -56,6 +57,7 @@ export const files = inEveryLanguage({
       failed: 'अपलोड नहीं हुआ',
     },
     unfinished: 'कुछ फ़ाइलें अभी अपलोड नहीं हुई हैं।',
+    open: '{{name}} खोलें',
   },
   te: {
     kinds: {
@@ -84,5 +86,6 @@ export const files = inEveryLanguage({
       failed: 'అప్‌లోడ్ కాలేదు',
     },
     unfinished: 'కొన్ని ఫైళ్లు ఇంకా అప్‌లోడ్ కాలేదు.',
+    open: '{{name}} తెరవండి',
   },
 });

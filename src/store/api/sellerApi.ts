@@ -1,5 +1,5 @@
 import type { SellerListing } from '../../../domain/listing/listing';
-import { listingsOfSeller } from '../../../domain/queries/sellerQueries';
+import { listingsOfSeller, type ListingKey } from '../../../domain/queries/sellerQueries';
 import { watchQuery } from '../../services/documents';
 import { readDossier } from '../../services/listings';
 import { api } from './api';
@@ -8,6 +8,7 @@ import { calling, reading, watching } from './endpointKinds';
 export const {
   useSellerListingsQuery,
   useDossierQuery,
+  useLazyDossierQuery,
   useSubmitListingMutation,
   useWithdrawListingMutation,
 } = api.injectEndpoints({
@@ -19,7 +20,7 @@ export const {
     ),
     // Nobody should edit or judge an old copy, so it is not kept.
     dossier: build.query({
-      queryFn: reading(({ firebase }, listingId: string) => readDossier(firebase, listingId)),
+      queryFn: reading(({ firebase }, key: ListingKey) => readDossier(firebase, key)),
       keepUnusedDataFor: 0,
     }),
     submitListing: build.mutation({

@@ -7,8 +7,12 @@ import {
 } from '../../services/attachments';
 import type { PickedFile } from '../../services/device';
 import { newId } from '../../services/documents';
+import type { RootState } from '../rootReducer';
 import { attachmentsAdded, attachmentsDropped } from '../slices/attachmentsSlice';
 import type { AppThunk } from '../storeTypes';
+
+export const attachmentsOf = ({ attachments }: RootState, formId: string): Attachment[] =>
+  attachments.filter(attachment => attachment.formId === formId);
 
 /** Queues each file that can be used. If any cannot, it rejects after adding the others. */
 export const attach =
@@ -34,7 +38,7 @@ export const attach =
 export const release =
   (attachments: Attachment[]): AppThunk<Promise<unknown>> =>
   (dispatch, _, { device }) => {
-    dispatch(attachmentsDropped(attachments.map(({ id }) => id)));
+    dispatch(attachmentsDropped(attachments));
     const parts = attachments.flatMap(partsOf);
     return Promise.allSettled(
       parts.map(({ keptName }) => keptName && device.files.discard(keptName)),

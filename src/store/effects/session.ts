@@ -4,6 +4,7 @@ import type { User } from '../../../domain/user';
 import { refreshClaims } from '../../services/account';
 import { watchDocument } from '../../services/documents';
 import { api } from '../api/api';
+import type { RootState } from '../rootReducer';
 import { profileReceived, userChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../storeTypes';
 
@@ -57,6 +58,9 @@ export const followSession =
       stopProfile?.();
     };
   };
+
+export const hasUnsentWork = ({ drafts, attachments }: RootState): boolean =>
+  Object.keys(drafts).length > 0 || attachments.length > 0;
 
 export const endSession =
   (): AppThunk<Promise<void>> =>

@@ -9,8 +9,8 @@ export const attachmentsSlice = createSlice({
   initialState: [] as Attachment[],
   reducers: {
     attachmentsAdded: (all, { payload }: PayloadAction<Attachment[]>) => [...all, ...payload],
-    attachmentsDropped: (all, { payload }: PayloadAction<string[]>) =>
-      all.filter(({ id }) => !payload.includes(id)),
+    attachmentsDropped: (all, { payload }: PayloadAction<Attachment[]>) =>
+      all.filter(({ id }) => !payload.some(dropped => dropped.id === id)),
     uploadStateChanged(all, { payload }: PayloadAction<{ id: string; state: UploadState }>) {
       const attachment = all.find(({ id }) => id === payload.id);
       if (attachment) attachment.uploadState = payload.state;

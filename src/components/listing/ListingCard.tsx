@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Listing } from '../../../domain/listing/listing';
+import { localityLabel } from '../../../domain/localities/localities';
+import { wordArea, wordKind } from '../../../domain/wording/figures';
+import { theme } from '../../constants/theme';
+import { useLanguage } from '../../hooks/useLanguage';
+import Column from '../kit/Column';
+import Pill from '../kit/Pill';
+import Row from '../kit/Row';
+import Tappable from '../kit/Tappable';
+import Words from '../kit/Words';
+import CheckBadge, { reraBadge } from './CheckBadge';
+import Cover from './Cover';
+import PriceLine from './PriceLine';
+
+function ListingCard({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
+  const lang = useLanguage();
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      testID="listing-card"
+      onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
+      style={styles.card}>
+      <Cover listing={listing} style={styles.cover}>
+        {listing.isNewLaunch && (
+          <View style={styles.launch}>
+            <Pill dot tone="info" label={t('listing.fields.isNewLaunch')} />
+          </View>
+        )}
+      </Cover>
+      <Column gap="sm" style={styles.facts}>
+        <PriceLine details={listing} />
+        <Column style={styles.ruled}>
+          <Words type="row">
+            {wordKind(listing, lang)} ·{' '}
+            {wordArea(listing.areaSqft, lang, listing.type === 'plot' ? 'sqyd' : 'sqft')}
+          </Words>
+          <Words type="small" color="muted">
+            {localityLabel(listing.locality, lang)} · {t(`words.sellerKind.${listing.sellerKind}`)}
+          </Words>
+        </Column>
+        {listing.checks && (
+          <Row wrap>
+            <CheckBadge badge={reraBadge(listing.checks)} />
+            <CheckBadge badge="waterClear" />
+          </Row>
+        )}
+      </Column>
+    </Tappable>
+  );
+}
+
+export default memo(ListingCard);
+
+const styles = StyleSheet.create({
+  card: {
+    padding: theme.space.sm,
+    borderRadius: theme.radius.slab,
+    backgroundColor: theme.colors.slab,
+  },
+  cover: { aspectRatio: 16 / 9, borderRadius: theme.radius.photo },
+  launch: { position: 'absolute', top: theme.space.md, left: theme.space.md },
+  facts: { padding: theme.space.sm },
+  ruled: { paddingTop: theme.space.sm, borderTopWidth: 1, borderColor: theme.colors.divider },
+});

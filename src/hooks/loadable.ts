@@ -1,0 +1,12 @@
+/** As much of an RTK Query result as it takes to show loading, failure and retry. */
+export interface Loadable {
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+export interface Paged extends Loadable {
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
+}

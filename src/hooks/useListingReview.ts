@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Listing } from '../../domain/listing/listing';
+import { failedChecks, reviewSchema, type Checks, type Review } from '../../domain/listing/review';
+import { useDecideListingMutation } from '../store/api/reviewApi';
+import { useSchemaForm } from './useSchemaForm';
+import { useToast } from './useToast';
+
+interface Values extends Omit<Review, 'checks'> {
+  checks: Partial<Checks>;
+}
+
+export interface ListingReview {
+  form: UseFormReturn<Values, unknown, Review>;
+  hasFailedCheck: boolean;
+  decide: (verdict: Review['verdict']) => void;
+  sending: boolean;
+  error: unknown;
+}
+
+export function useListingReview({ id: listingId, revision }: Listing): ListingReview {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const initial: Values = { checks: {}, note: '', verdict: 'approve' };
+  const form = useSchemaForm(reviewSchema, initial);
+  const [decideListing, { isLoading, error }] = useDecideListingMutation();
+
+  const send = async (review: Review): Promise<void> => {
+    const { data } = await decideListing({ ...review, listingId, revision });
+    if (!data) return;
+    toast.success(t(`review.outcomes.${data.status}`));
+    navigation.goBack();
+  };
+
+  return {
+    form,
+    hasFailedCheck: failedChecks(form.watch('checks')).length > 0,
+    decide(verdict) {
+      form.setValue('verdict', verdict);
+      void form.handleSubmit(send, () => toast.warning(t('review.checksNeeded')))();
+    },
+    sending: isLoading,
+    error,
+  };
+}

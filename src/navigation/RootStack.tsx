@@ -1,0 +1,59 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ProfileContext } from '../contexts/ProfileContext';
+import { useAppSelector } from '../hooks/useStore';
+import ArrivalScreen from '../screens/account/ArrivalScreen';
+import LegalScreen from '../screens/account/LegalScreen';
+import SignInScreen from '../screens/account/SignInScreen';
+import WelcomeScreen from '../screens/account/WelcomeScreen';
+import ReviewListingScreen from '../screens/reviewer/ReviewListingScreen';
+import ReviewQueueScreen from '../screens/reviewer/ReviewQueueScreen';
+import ReviewSellerScreen from '../screens/reviewer/ReviewSellerScreen';
+import ListingScreen from '../screens/seeker/ListingScreen';
+import ListingEditorScreen from '../screens/seller/ListingEditorScreen';
+import PaperScreen from '../screens/seller/PaperScreen';
+import SellerDashboardScreen from '../screens/seller/SellerDashboardScreen';
+import SellerVerificationScreen from '../screens/seller/SellerVerificationScreen';
+import type { Routes } from './routes';
+import Tabs from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+const MEMBER_SCREENS = (
+  <>
+    <Screen name="Tabs" component={Tabs} />
+    <Screen name="Listing" component={ListingScreen} />
+    <Screen name="SellerVerification" component={SellerVerificationScreen} />
+    <Screen name="SellerDashboard" component={SellerDashboardScreen} />
+    <Screen name="ListingEditor" component={ListingEditorScreen} />
+    <Screen name="Paper" component={PaperScreen} />
+  </>
+);
+
+const REVIEWER_SCREENS = (
+  <>
+    <Screen name="ReviewQueue" component={ReviewQueueScreen} />
+    <Screen name="ReviewListing" component={ReviewListingScreen} />
+    <Screen name="ReviewSeller" component={ReviewSellerScreen} />
+  </>
+);
+
+/** A screen exists only while its user may use it, so losing a role also closes its screens. */
+export default function RootStack(): ReactElement {
+  const { userId, profile } = useAppSelector(state => state.session);
+  return (
+    <ProfileContext value={profile ?? null}>
+      <NavigationContainer key={profile?.id} documentTitle={{ enabled: false }}>
+        <Navigator screenOptions={{ headerShown: false }}>
+          {!userId && <Screen name="SignIn" component={SignInScreen} />}
+          {!!userId && profile === undefined && <Screen name="Arrival" component={ArrivalScreen} />}
+          {profile === null && <Screen name="Welcome" component={WelcomeScreen} />}
+          {profile && MEMBER_SCREENS}
+          {profile?.roles.includes('reviewer') && REVIEWER_SCREENS}
+          <Screen name="Legal" component={LegalScreen} />
+        </Navigator>
+      </NavigationContainer>
+    </ProfileContext>
+  );
+}

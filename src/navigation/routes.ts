@@ -1,0 +1,43 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ListingKey } from '../../domain/queries/sellerQueries';
+import type { SellerApplication } from '../../domain/sellerApplication';
+import type { AttachmentKind } from '../services/attachments';
+
+export type TabRoutes = {
+  Home: undefined;
+  Profile: undefined;
+};
+export type TabName = keyof TabRoutes;
+
+export const LEGAL_PAGES = ['terms', 'privacy'] as const;
+
+export interface PrivateFile {
+  kind: AttachmentKind;
+  storagePath: string;
+  contentType: string;
+}
+
+export type Routes = {
+  SignIn: undefined;
+  Arrival: undefined;
+  Welcome: undefined;
+  Legal: { page: (typeof LEGAL_PAGES)[number] };
+  Tabs: NavigatorScreenParams<TabRoutes>;
+  Listing: { listingId: string };
+  SellerVerification: undefined;
+  SellerDashboard: undefined;
+  ListingEditor: { listingId: string };
+  Paper: PrivateFile;
+  ReviewQueue: undefined;
+  ReviewListing: ListingKey;
+  ReviewSeller: { application: SellerApplication };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

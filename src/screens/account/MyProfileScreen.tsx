@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import LanguageChoice from '../../components/account/LanguageChoice';
+import LegalLinks from '../../components/account/LegalLinks';
+import ProfileBand from '../../components/account/ProfileBand';
+import RoleChoice from '../../components/account/RoleChoice';
+import SellingRows from '../../components/account/SellingRows';
+import SignOutRow from '../../components/account/SignOutRow';
+import Field from '../../components/form/Field';
+import MenuRow from '../../components/kit/MenuRow';
+import Slab from '../../components/kit/Slab';
+import { useProfile } from '../../contexts/ProfileContext';
+
+export default function MyProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { roles } = useProfile();
+  return (
+    <ProfileBand>
+      {roles.includes('reviewer') && (
+        <Slab>
+          <MenuRow
+            icon="clipboard-outline"
+            label={t('review.title')}
+            onPress={() => navigation.navigate('ReviewQueue')}
+          />
+        </Slab>
+      )}
+      <Slab gap="lg">
+        <RoleChoice />
+        {roles.includes('seller') && <SellingRows />}
+      </Slab>
+      <Slab>
+        <Field label={t('profile.language')}>
+          <LanguageChoice />
+        </Field>
+      </Slab>
+      <Slab>
+        <SignOutRow />
+      </Slab>
+      <LegalLinks />
+    </ProfileBand>
+  );
+}

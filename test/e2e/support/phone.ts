@@ -1,0 +1,57 @@
+import { expect, type Page } from '@playwright/test';
+import { inspectScreen } from './inspect';
+
+/** One user's app, driven by what its screen says. */
+export class Phone {
+  account;
+
+  constructor(readonly page: Page) {}
+
+  async launch() {
+    await this.page.goto('/app.html');
+    await this.page.waitForFunction(() => window.pakka);
+  }
+
+  async signIn(account) {
+    this.account = account;
+    await this.page.evaluate(phone => window.pakka.signIn(phone), account.phone);
+    await expect(this.page.getByRole('tab').first()).toBeVisible();
+  }
+
+  /** A string has to be the whole name. */
+  control(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button = name => this.control('button', name);
+  field = name => this.control('textbox', name);
+  text = text => this.page.getByText(text).filter({ visible: true });
+  all = testId => this.page.getByTestId(testId).filter({ visible: true });
+
+  // A sheet comes after the screen under it.
+  tap = name => this.button(name).last().click();
+  tab = name => this.page.getByRole('tab', { name }).click();
+  tick = name => this.control('checkbox', name).last().click();
+  type = (name, text) => this.field(name).fill(text);
+  back = () => this.tap('Back');
+
+  choose(option, group?) {
+    const scope = group ? this.control('radiogroup', group) : this.page;
+    return scope.getByRole('radio', { name: option, exact: true }).last().click();
+  }
+
+  async pickFiles(button, files) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (await chooser).setFiles(files);
+  }
+
+  async sees(...texts) {
+    for (const text of texts) await expect(this.text(text).first()).toBeVisible();
+  }
+
+  lacks = text => expect(this.text(text)).toHaveCount(0);
+  setOffline = offline => this.page.context().setOffline(offline);
+  restart = () => this.page.reload();
+  inspect = name => inspectScreen(this, name);
+}
