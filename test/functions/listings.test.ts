@@ -30,7 +30,7 @@ describe('submitting', () => {
       status: 'pending',
       revision: 1,
       pricePerSqft: 5000,
-      bhkBand: 2,
+      searchKeys: expect.arrayContaining(['sale|apartment|Kondapur|2|*']),
       lat: expect.closeTo(17.46, 1),
       lng: expect.closeTo(78.36, 1),
       media: input.media.map(item => ({ ...item, durationSec: null })),

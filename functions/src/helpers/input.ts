@@ -30,7 +30,8 @@ export function validated<Schema extends AnyObjectSchema>(
   try {
     return schema.exact().validateSync(storable(data), { strict: true });
   } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
+    // yup runs an object's own tests before it checks the types of the fields that they read.
+    if (!ValidationError.isError(error)) throw new Refusal('invalid');
     // Our own messages are one-word codes. Those of yup are English and quote the value.
     const isCode = /^\w+$/.test(error.message);
     throw new Refusal('invalid', {

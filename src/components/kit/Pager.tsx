@@ -41,6 +41,7 @@ export default function Pager<Item>({ items, renderPage, style }: Props<Item>): 
           ref={list}
           horizontal
           pagingEnabled
+          tabIndex={0}
 
           showsHorizontalScrollIndicator={false}
 

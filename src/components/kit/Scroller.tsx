@@ -6,6 +6,7 @@ import { theme } from '../../constants/theme';
 export default function Scroller(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
