@@ -8,3 +8,10 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+
+/** India is five and a half hours ahead of UTC all year. */
+export const INDIAN_OFFSET = 5.5 * HOUR;
+
+/** The date in India, as YYYY-MM-DD. */
+export const indianDay = (at: Millis): string =>
+  new Date(at + INDIAN_OFFSET).toISOString().slice(0, 10);

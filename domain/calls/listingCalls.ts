@@ -19,6 +19,12 @@ export const listingCalls = {
     result: returns(),
     perHour: 120,
   }),
+  countView: defineCall({
+    access: 'member',
+    input: object({ listingId: idField() }),
+    result: returns(),
+    perHour: 1200,
+  }),
   decideListing: defineCall({
     access: 'reviewer',
     input: reviewSchema.shape({ listingId: idField(), revision: number().required().integer() }),

@@ -8,6 +8,7 @@ import type { DetailField, ListingDetails } from './details';
 import type { ListingStatus, WithdrawReason } from './lifecycle';
 import type { Checks, Rejection } from './review';
 import type { MediaKind, Ownership, PaperKind } from './submission';
+import type { DailyViews } from './views';
 
 export type UploadState = 'local' | 'uploading' | 'done' | 'failed';
 
@@ -89,6 +90,7 @@ export interface Listing<Time = Millis>
   rejectReason: string | null;
   withdrawReason: WithdrawReason | null;
   viewCount: number;
+  dailyViews: DailyViews;
   enquiryCount: number;
   submittedAt: Time;
   /** When it first went live. "Newest" sorts by this, so an edit cannot bump a listing. */

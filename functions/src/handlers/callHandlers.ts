@@ -2,6 +2,7 @@ import type { CallInput, CallName, CallResult, CALLS } from '../../../domain/cal
 import type { Context } from '../helpers/context';
 import { chooseRole, createProfile } from '../services/accounts';
 import { linkToPaper } from '../services/attachments';
+import { countView } from '../services/listings/countView';
 import { decideListing } from '../services/listings/decideListing';
 import { submitListing } from '../services/listings/submitListing';
 import { withdrawListing } from '../services/listings/withdrawListing';
@@ -28,5 +29,6 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   linkToPaper,
   submitListing,
   withdrawListing,
+  countView,
   decideListing,
 };

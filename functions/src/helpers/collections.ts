@@ -36,6 +36,12 @@ export interface Attachment extends StoredFile {
   holder: string | null;
 }
 
+/** `viewMarkers/{userId}.{listingId}`: until when that user's views are not counted again. */
+export interface ViewMarker {
+  userId: string;
+  expiresAt: Timestamp;
+}
+
 export interface Collections {
   users: CollectionReference<User<Timestamp>>;
   sellerApplications: CollectionReference<SellerApplication<Timestamp>>;
@@ -48,6 +54,7 @@ export interface Collections {
   signInCodes: CollectionReference<SignInRecord>;
   throttles: CollectionReference<Throttle>;
   attachments: CollectionReference<Attachment>;
+  viewMarkers: CollectionReference<ViewMarker>;
 }
 
 export function collectionsOf(db: Firestore): Collections {
@@ -64,5 +71,6 @@ export function collectionsOf(db: Firestore): Collections {
     signInCodes: at('signInCodes'),
     throttles: at('throttles'),
     attachments: at('attachments'),
+    viewMarkers: at('viewMarkers'),
   };
 }

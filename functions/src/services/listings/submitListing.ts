@@ -11,7 +11,13 @@ import type { Member } from '../accounts';
 import { attachFiles, removeDroppedFiles } from '../attachments';
 import { fileUses, readParts, submissionOf, withSortedPapers, writeParts } from './listingParts';
 
-const NEVER_SUBMITTED = { revision: 0, viewCount: 0, enquiryCount: 0, publishedAt: null };
+const NEVER_SUBMITTED = {
+  revision: 0,
+  viewCount: 0,
+  dailyViews: {},
+  enquiryCount: 0,
+  publishedAt: null,
+};
 
 const nextRevision = ({ revision }: { revision: number }, submittedAt: Timestamp) =>
   ({
