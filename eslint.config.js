@@ -45,6 +45,7 @@ module.exports = [
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones }],
+      'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-void': ['error', { allowAsStatement: true }],
       'react-native/no-color-literals': 'error',
     },

@@ -61,6 +61,13 @@ service cloud.firestore {
         && changesOnly(['name', 'lang'])
         && isFilledText(request.resource.data.name, 80)
         && request.resource.data.lang in ['en', 'hi', 'te'];
+
+      match /shortlist/{listingId} {
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && request.resource.data
+            == {'userId': userId, 'listingId': listingId, 'addedAt': request.time};
+      }
     }
 
     match /sellerApplications/{userId} {
@@ -223,6 +230,6 @@ service cloud.firestore {
       allow read: if isReviewer();
     }
 
-    // signInCodes, throttles and attachments have no rule: they are the server's alone.
+    // Every other collection has no rule: it is the server's alone.
   }
 }

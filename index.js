@@ -5,7 +5,7 @@ import settings from './releaseSettings';
 import { openPhone } from './src/device/phone';
 import { openFirebase } from './src/services/firebase';
 
-const { device, storage, persistence } = openPhone();
+const { device, storage, persistence } = openPhone(settings);
 
 /** @type {import('./src/services/services').Services} */
 const services = {

@@ -13,11 +13,13 @@ export default defineConfig({
   reporter: 'list',
   timeout: 2 * MINUTE,
   // The first call to each function waits for the emulator to start a worker.
-  expect: { timeout: 20 * SECOND },
+  expect: { timeout: 12 * SECOND },
   use: {
     baseURL: webOrigin(currentStack(TEST_PORT)),
     viewport: { width: 390, height: 844 },
-    actionTimeout: 20 * SECOND,
+    actionTimeout: 12 * SECOND,
+    // Only a test that restarts offline needs the preview's worker, which hides requests from routes.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

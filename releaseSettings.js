@@ -10,6 +10,7 @@ const schema = object({
     email: filled.email('${path} is not an email address'),
     address: filled,
   }),
+  googleMapsKey: string().trim().defined(),
 });
 
 const written = require('./release.json');

@@ -30,6 +30,7 @@ export type Problem =
   | 'pinUnreadable'
   | 'pinFarFromLocality'
   | 'priceRange'
+  | 'budgetOrder'
   | 'areaRange'
   | 'dateUnreadable'
   | 'photoCount'

@@ -3,3 +3,8 @@ export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
 
 export const isOneOf = <Item>(items: readonly Item[], value: unknown): value is Item =>
   items.some(item => item === value);
+
+export const inGroups = <Item>(items: readonly Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );

@@ -20,6 +20,8 @@ export const REFUSAL_CODES = [
   'wrongStatus',
   'stale',
   'ownCase',
+  'shortlistFull',
+  'noLocation',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

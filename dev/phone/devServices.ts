@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { googleMapsKey } from '../../release.json';
 import { openPhone } from '../../src/device/phone';
 import type { Services } from '../../src/services/services';
 import { openEmulatedFirebase } from '../emulatedFirebase';
@@ -10,7 +11,7 @@ import { createPhoneMediaStore } from './mediaStore';
 const host = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
 
 export function openDevServices(): Services {
-  const { device, storage, persistence } = openPhone();
+  const { device, storage, persistence } = openPhone({ googleMapsKey });
   const stack = stackAt(DEV_PORT);
   const firebase = openEmulatedFirebase({ stack, persistence, host });
   const mediaStore = createPhoneMediaStore(firebase.auth, `http://${host}:${stack.ports.web}`);

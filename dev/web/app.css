@@ -50,3 +50,9 @@ input[type='date'] {
   border-radius: 14px;
   font: 16px system-ui;
 }
+
+video {
+  flex: 1 1 0;
+  width: 100%;
+  min-height: 0;
+}

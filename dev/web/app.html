@@ -3,9 +3,11 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <script>
+      performance.setResourceTimingBufferSize(5000);
+    </script>
     <title>Pakka</title>
     <link rel="icon" href="./icon.svg" />
-    <link rel="stylesheet" href="./app.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,3 +1,4 @@
+import './app.css';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
@@ -8,6 +9,7 @@ import { SAMPLE_OPERATOR } from '../sampleOperator';
 import { signInThroughInbox } from '../signInThroughInbox';
 import { stackAt } from '../stack/addresses';
 import { createBrowserDevice } from './device/browserDevice';
+import { install } from './install';
 import { createBrowserMediaStore } from './mediaStore';
 import { mount } from './mount';
 
@@ -32,6 +34,9 @@ const services: Services = {
   storage: createAsyncStorage(name),
 };
 
-window.pakka = { signIn: phone => signInThroughInbox(firebase, origin, phone) };
+window.pakka = {
+  signIn: phone => signInThroughInbox(firebase, origin, phone),
+  installed: install(),
+};
 
 mount(<App services={services} />);

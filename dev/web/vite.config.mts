@@ -8,6 +8,11 @@ export default defineConfig({
   root: here('.'),
   appType: 'mpa',
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  // Pre-bundling would skip the Babel plugin that its worklets need.
+  optimizeDeps: {
+    exclude: ['react-native-zoom-toolkit'],
+    include: ['react-native-worklets'],
+  },
   build: {
     outDir: here('../../.local/web'),
     emptyOutDir: true,

@@ -1,3 +1,4 @@
+import { inGroups } from '../lists';
 import type { SearchFilters } from '../search/filters';
 import { keysOfFilters } from '../search/searchKeys';
 import { SORTS, type SearchCursor, type SortOrder } from '../search/sortOrders';
@@ -32,14 +33,26 @@ export function searchQueries({ filters, sort }: Search, after: SearchCursor | n
   const keys = keysOfFilters(filters);
   const withinTerms = Math.floor((MAX_QUERY_TERMS - orderBy.length) / (shared.length + 1));
   const perQuery = Math.min(MAX_DISJUNCTIONS, withinTerms);
-  return Array.from({ length: Math.ceil(keys.length / perQuery) }, (_, index) => ({
+  return inGroups(keys, perQuery).map(group => ({
     from: 'listings',
-    where: [
-      ['searchKeys', 'array-contains-any', keys.slice(index * perQuery, (index + 1) * perQuery)],
-      ...shared,
-    ],
+    where: [['searchKeys', 'array-contains-any', group], ...shared],
     orderBy,
     startAfter,
     limit: PAGE_LIMIT,
   }));
 }
+
+/** By the `id` field: asking by document id is denied outright if one of them is not live. */
+export const liveListingsAmong = (ids: readonly string[]): QuerySpec[] =>
+  inGroups(ids, MAX_DISJUNCTIONS).map(group => ({
+    from: 'listings',
+    where: [
+      ['id', 'in', group],
+      ['status', '==', 'live'],
+    ],
+  }));
+
+export const shortlistOf = (userId: string): QuerySpec => ({
+  from: `users/${userId}/shortlist`,
+  orderBy: [['addedAt', 'desc']],
+});

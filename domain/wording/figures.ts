@@ -55,3 +55,6 @@ export const wordSummary = (
   details: Pick<ListingDetails, 'type' | 'bhk' | 'locality'>,
   lang: Language,
 ): string => `${wordKind(details, lang)} · ${localityLabel(details.locality, lang)}`;
+
+export const wordKm = (km: number, lang: Language): string =>
+  `${Number(Math.max(km, 0.1).toFixed(km < 10 ? 1 : 0))} ${VOCABULARY[lang].unit.km}`;

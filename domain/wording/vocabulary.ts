@@ -3,6 +3,8 @@ import { inEveryLanguage } from '../language';
 /** The words for a listing's fields, shared by the app's screens and the server's messages. */
 export const VOCABULARY = inEveryLanguage({
   en: {
+    mode: { sale: 'For sale', rent: 'For rent' },
+    launches: 'New launches',
     type: { apartment: 'Apartment', villa: 'Villa', house: 'Independent house', plot: 'Plot' },
     furnishing: { unfurnished: 'Unfurnished', semi: 'Semi-furnished', furnished: 'Furnished' },
     areaBasis: {
@@ -29,9 +31,12 @@ export const VOCABULARY = inEveryLanguage({
       sqft: 'sq ft',
       sqyd: 'sq yd',
       month: 'month',
+      km: 'km',
     },
   },
   hi: {
+    mode: { sale: 'बिक्री के लिए', rent: 'किराए के लिए' },
+    launches: 'नए लॉन्च',
     type: { apartment: 'अपार्टमेंट', villa: 'विला', house: 'स्वतंत्र मकान', plot: 'प्लॉट' },
     furnishing: { unfurnished: 'बिना फ़र्नीचर', semi: 'सेमी-फ़र्निश्ड', furnished: 'फ़र्निश्ड' },
     areaBasis: {
@@ -58,9 +63,12 @@ export const VOCABULARY = inEveryLanguage({
       sqft: 'वर्ग फ़ुट',
       sqyd: 'वर्ग गज़',
       month: 'माह',
+      km: 'कि.मी.',
     },
   },
   te: {
+    mode: { sale: 'అమ్మకానికి', rent: 'అద్దెకు' },
+    launches: 'కొత్త లాంచ్‌లు',
     type: { apartment: 'అపార్ట్‌మెంట్', villa: 'విల్లా', house: 'ఇండిపెండెంట్ ఇల్లు', plot: 'ప్లాట్' },
     furnishing: { unfurnished: 'ఫర్నిచర్ లేదు', semi: 'సెమీ ఫర్నిష్డ్', furnished: 'ఫర్నిష్డ్' },
     areaBasis: { carpet: 'కార్పెట్ ఏరియా', builtUp: 'బిల్టప్ ఏరియా', superBuiltUp: 'సూపర్ బిల్టప్ ఏరియా' },
@@ -83,6 +91,7 @@ export const VOCABULARY = inEveryLanguage({
       sqft: 'చ.అ.',
       sqyd: 'చ.గ.',
       month: 'నెల',
+      km: 'కి.మీ.',
     },
   },
 });

@@ -17,6 +17,7 @@ const colors = {
   green: '#0D7A50',
   brightGreen: '#11A36A',
   greenTint: '#ECFDF5',
+  greenVeil: 'rgba(17, 163, 106, 0.16)',
   mint: '#DCE9E3',
   red: '#B91C1C',
   redTint: '#FEF2F2',

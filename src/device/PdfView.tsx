@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import type { PdfViewProps } from '../services/device';
+import type { FileViewProps } from '../services/device';
 
-export default function PdfView({ uri, label, onError }: PdfViewProps): ReactElement {
+export default function PdfView({ uri, label, onError }: FileViewProps): ReactElement {
   return (
     <View accessible aria-label={label} style={styles.fill}>
       {/* By default the library accepts any certificate. */}

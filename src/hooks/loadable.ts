@@ -2,6 +2,7 @@
 export interface Loadable {
   error?: unknown;
   isFetching: boolean;
+  fulfilledTimeStamp?: number;
   refetch: () => unknown;
 }
 

@@ -4,6 +4,6 @@ import { useAppDispatch, useAppSelector } from './useStore';
 
 export function useFilters(): [SearchFilters, (change: Partial<SearchFilters>) => void] {
   const dispatch = useAppDispatch();
-  const filters = useAppSelector(state => state.search.filters);
+  const filters = useAppSelector(state => state.search.current.filters);
   return [filters, change => dispatch(filtersChanged(change))];
 }

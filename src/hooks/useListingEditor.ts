@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { get, type FieldPath, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { papersMissing, PAPER_KINDS, type PaperKind } from '../../domain/listing/submission';
+import { isOneOf } from '../../domain/lists';
 import { useProfile } from '../contexts/ProfileContext';
 import {
   listingFormSchema,
@@ -13,7 +14,6 @@ import {
 import { useSubmitListingMutation } from '../store/api/sellerApi';
 import { closeDraft } from '../store/effects/drafts';
 import { draftChanged, type Draft } from '../store/slices/draftsSlice';
-import { isOneOf } from '../utils/lists';
 import { useAttachments, type FormAttachments } from './useAttachments';
 import { useSchemaForm } from './useSchemaForm';
 import { useAppDispatch } from './useStore';

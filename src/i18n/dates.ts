@@ -22,3 +22,7 @@ export function wordAgo(at: Millis, lang: Language): string {
   // The Hindi locale writes Devanagari digits, which the rest of the app does not.
   return toAsciiDigits(formatDistanceStrict(at, now, { locale: LOCALES[lang], addSuffix: true }));
 }
+
+/** "2:05" */
+export const wordDuration = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;

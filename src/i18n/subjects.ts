@@ -1,5 +1,6 @@
 import { VOCABULARY as words } from '../../domain/wording/vocabulary';
 import { common } from './strings/common';
+import { compare } from './strings/compare';
 import { dashboard } from './strings/dashboard';
 import { editor } from './strings/editor';
 import { files } from './strings/files';
@@ -10,12 +11,14 @@ import { profile } from './strings/profile';
 import { refusals } from './strings/refusals';
 import { review } from './strings/review';
 import { search } from './strings/search';
+import { shortlist } from './strings/shortlist';
 import { signIn } from './strings/signIn';
 import { verification } from './strings/verification';
 
 /** A string's key starts with its subject: `t('signIn.sendCode')`. */
 export const SUBJECTS = {
   common,
+  compare,
   dashboard,
   editor,
   files,
@@ -26,6 +29,7 @@ export const SUBJECTS = {
   refusals,
   review,
   search,
+  shortlist,
   signIn,
   verification,
   words,

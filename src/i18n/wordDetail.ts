@@ -18,7 +18,7 @@ export function wordDetail<Field extends DetailField>(
 ): string | null {
   const wordings: Wordings = {
     type: type => t(`words.type.${type}`),
-    mode: mode => t(`listing.modes.${mode}`),
+    mode: mode => t(`words.mode.${mode}`),
     isNewLaunch: () => t('listing.fields.isNewLaunch'),
     locality: name => localityLabel(name, lang),
     pin: ({ lat, lng }) => `${lat}, ${lng}`,

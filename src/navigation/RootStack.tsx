@@ -10,7 +10,10 @@ import WelcomeScreen from '../screens/account/WelcomeScreen';
 import ReviewListingScreen from '../screens/reviewer/ReviewListingScreen';
 import ReviewQueueScreen from '../screens/reviewer/ReviewQueueScreen';
 import ReviewSellerScreen from '../screens/reviewer/ReviewSellerScreen';
+import CompareScreen from '../screens/seeker/CompareScreen';
 import ListingScreen from '../screens/seeker/ListingScreen';
+import PhotosScreen from '../screens/seeker/PhotosScreen';
+import VideoScreen from '../screens/seeker/VideoScreen';
 import ListingEditorScreen from '../screens/seller/ListingEditorScreen';
 import PaperScreen from '../screens/seller/PaperScreen';
 import SellerDashboardScreen from '../screens/seller/SellerDashboardScreen';
@@ -24,6 +27,9 @@ const MEMBER_SCREENS = (
   <>
     <Screen name="Tabs" component={Tabs} />
     <Screen name="Listing" component={ListingScreen} />
+    <Screen name="Photos" component={PhotosScreen} />
+    <Screen name="Video" component={VideoScreen} />
+    <Screen name="Compare" component={CompareScreen} />
     <Screen name="SellerVerification" component={SellerVerificationScreen} />
     <Screen name="SellerDashboard" component={SellerDashboardScreen} />
     <Screen name="ListingEditor" component={ListingEditorScreen} />

@@ -6,6 +6,7 @@ import type { AttachmentKind } from '../services/attachments';
 
 export type TabRoutes = {
   Home: undefined;
+  Shortlist: undefined;
   Profile: undefined;
 };
 export type TabName = keyof TabRoutes;
@@ -25,6 +26,9 @@ export type Routes = {
   Legal: { page: (typeof LEGAL_PAGES)[number] };
   Tabs: NavigatorScreenParams<TabRoutes>;
   Listing: { listingId: string };
+  Photos: { paths: string[]; index: number };
+  Video: { storagePath: string };
+  Compare: undefined;
   SellerVerification: undefined;
   SellerDashboard: undefined;
   ListingEditor: { listingId: string };

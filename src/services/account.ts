@@ -1,9 +1,9 @@
 import { signInWithCustomToken } from 'firebase/auth';
-import { doc, updateDoc } from 'firebase/firestore';
 import type { CallInput } from '../../domain/calls/contract';
 import { claimsOf, type User } from '../../domain/user';
 import { callServer } from './callServer';
 import { withDeadline } from './deadline';
+import { writeDocuments } from './documents';
 import type { Firebase } from './firebase';
 
 export async function signInWithCode(
@@ -26,9 +26,9 @@ export async function refreshClaims({ auth }: Firebase, profile: User): Promise<
 export type ProfileChange = Partial<Pick<User, 'name' | 'lang'>>;
 
 export function changeProfile(
-  { firestore }: Firebase,
+  firebase: Firebase,
   userId: string,
   change: ProfileChange,
 ): Promise<void> {
-  return withDeadline(updateDoc(doc(firestore, 'users', userId), change));
+  return writeDocuments(firebase, { [`users/${userId}`]: change });
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Point } from '../../domain/geo';
 
 /** A file in a temporary place. It may vanish, so whatever matters is kept through `KeptFiles`. */
 export interface PickedFile {
@@ -27,7 +28,29 @@ export interface KeptFiles {
   discardAll(): Promise<void>;
 }
 
-export interface PdfViewProps {
+export type PermissionName = 'camera' | 'microphone' | 'location';
+
+export interface Permissions {
+  /** Whether it is granted, without asking. Null if the user has not decided, or may not have. */
+  check(name: PermissionName): Promise<boolean | null>;
+  request(name: PermissionName): Promise<boolean>;
+  openSettings(): void;
+}
+
+export interface Places {
+  /** Needs the location permission. Rejects if no position comes in time. */
+  locate(): Promise<Point>;
+  /** A link that shows the point in a maps app. */
+  linkTo(point: Point): string;
+}
+
+export interface MapViewProps {
+  point: Point;
+  /** The point is only the middle of a locality. */
+  approximate: boolean;
+}
+
+export interface FileViewProps {
   uri: string;
   label: string;
   onError: () => void;
@@ -48,8 +71,14 @@ export interface Device {
   files: KeptFiles;
   /** For outcomes only, never for ordinary taps. Never throws. */
   vibrate: (outcome: 'success' | 'warning' | 'error') => void;
-  /** Fills its parent. */
-  PdfView: ComponentType<PdfViewProps>;
+  permissions: Permissions;
+  places: Places;
+  /** Each view fills its parent. */
+  PdfView: ComponentType<FileViewProps>;
+  /** Plays for as long as it is rendered. */
+  VideoView: ComponentType<FileViewProps>;
+  /** Absent where there are no maps to draw on. */
+  MapView?: ComponentType<MapViewProps>;
   /** Open for as long as it is rendered. */
   DayPicker: ComponentType<DayPickerProps>;
 }

@@ -8,11 +8,13 @@ import {
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
   startAfter,
   Timestamp,
   where,
   type DocumentSnapshot,
   type Query,
+  type Transaction,
   type Unsubscribe,
 } from 'firebase/firestore';
 import type { QuerySpec } from '../../domain/queries/querySpec';
@@ -84,6 +86,23 @@ export function watchQuery<Entity>(firebase: Firebase, spec: QuerySpec): Watch<E
       },
       onError,
     );
+}
+
+/**
+ * Saves each document of `{path: data}`, and deletes where the data is null. A plain write would
+ * wait unseen for the network and land long after it was shown as failed; a transaction fails.
+ */
+export function writeDocuments(
+  { firestore }: Firebase,
+  documents: Record<string, object | null>,
+): Promise<void> {
+  const write = async (transaction: Transaction): Promise<void> => {
+    for (const [path, data] of Object.entries(documents)) {
+      if (data) transaction.set(doc(firestore, path), data, { merge: true });
+      else transaction.delete(doc(firestore, path));
+    }
+  };
+  return withDeadline(runTransaction(firestore, write, { maxAttempts: 1 }));
 }
 
 /** An id made on the phone, so that sending a thing again cannot make a second one. */

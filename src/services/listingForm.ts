@@ -9,7 +9,7 @@ import {
   type Ownership,
   type Submission,
 } from '../../domain/listing/submission';
-import { isOneOf } from '../utils/lists';
+import { isOneOf } from '../../domain/lists';
 import type { Attachment, FilePart } from './attachments';
 
 /* Converts between a listing as it is stored and as the editor holds it. */

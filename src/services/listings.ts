@@ -6,6 +6,7 @@ import type {
   SellerListing,
 } from '../../domain/listing/listing';
 import type { Ownership } from '../../domain/listing/submission';
+import { liveListingsAmong } from '../../domain/queries/searchQueries';
 import { partsOfListing, type ListingKey } from '../../domain/queries/sellerQueries';
 import { Refusal } from '../../domain/refusal';
 import { readDocument, readQuery } from './documents';
@@ -24,6 +25,11 @@ async function unlessDenied<Value>(reading: Promise<Value>): Promise<Value | nul
 
 export const readListing = (firebase: Firebase, id: string): Promise<Listing | null> =>
   unlessDenied(readDocument<Listing>(firebase, `listings/${id}`));
+
+export async function readLiveListings(firebase: Firebase, ids: string[]): Promise<Listing[]> {
+  const answers = liveListingsAmong(ids).map(spec => readQuery<Listing>(firebase, spec));
+  return (await Promise.all(answers)).flat();
+}
 
 /** A listing with the parts that only its seller and reviewers may read. */
 export interface Dossier {

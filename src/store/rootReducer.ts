@@ -1,7 +1,11 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { attachmentsSlice } from './slices/attachmentsSlice';
+import { denialsSlice } from './slices/denialsSlice';
 import { draftsSlice } from './slices/draftsSlice';
+import { heartsSlice } from './slices/heartsSlice';
+import { keptSlice } from './slices/keptSlice';
+import { originSlice } from './slices/originSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { progressSlice } from './slices/progressSlice';
@@ -16,7 +20,11 @@ const slices = combineSlices(
   { format: (stored: number = STORED_FORMAT) => stored },
   api,
   attachmentsSlice,
+  denialsSlice,
   draftsSlice,
+  heartsSlice,
+  keptSlice,
+  originSlice,
   phoneSlice,
   preferencesSlice,
   progressSlice,
@@ -30,7 +38,9 @@ export type RootState = ReturnType<typeof slices>;
 export const PERSISTED: (keyof RootState)[] = [
   'format',
   'attachments',
+  'denials',
   'drafts',
+  'kept',
   'preferences',
   'search',
   'session',
@@ -39,7 +49,8 @@ export const PERSISTED: (keyof RootState)[] = [
 /** State belongs to one user unless it is named here, so a new slice is wiped by default. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && userChanged.match(action)) {
-    return slices({ phone: state.phone, preferences: state.preferences, api: state.api }, action);
+    const { phone, preferences, denials } = state;
+    return slices({ phone, preferences, denials, api: state.api }, action);
   }
   return slices(state, action);
 }

@@ -39,6 +39,7 @@ describe('submitting', () => {
       rejectReason: null,
       withdrawReason: null,
       viewCount: 0,
+      dailyViews: {},
       enquiryCount: 0,
       createdAt: timestamp(),
       updatedAt: timestamp(),

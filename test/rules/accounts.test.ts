@@ -1,7 +1,7 @@
 import { deleteField } from 'firebase/firestore';
 import { LANGUAGES } from '../../domain/language';
 import { MAX_NAME_LENGTH } from '../../domain/user';
-import { as, isAllowed, plant } from './support/database';
+import { as, isAllowed } from './support/database';
 import { EARLIER, text, userDocument } from './support/documents';
 import { describeAccess, read, testFieldValues, update } from './support/matrix';
 

@@ -11,6 +11,12 @@ for (const collection of ['verifications', 'auditLog']) {
   describeAccess(collection, record(collection, { reviewer: ['read', 'list'] }));
 }
 
-for (const collection of ['signInCodes', 'throttles', 'attachments', 'anythingElse']) {
+for (const collection of [
+  'signInCodes',
+  'throttles',
+  'attachments',
+  'viewMarkers',
+  'anythingElse',
+]) {
   describeAccess(collection, record(collection, {}));
 }

@@ -7,7 +7,6 @@ import { createContext } from '../../functions/src/helpers/context';
 import { readSettings } from '../../functions/src/helpers/settings';
 import { mirrorClaims } from '../../functions/src/services/accounts';
 import { memoryMedia, memorySms } from './memoryPorts';
-
 const logger = require('firebase-functions/logger');
 
 /** The facts of a call's refusal, or null if it succeeded. */

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { openEmulatedFirebase } from '../../../dev/emulatedFirebase';
-import { seedContext } from '../../../dev/seed/plant/context';
-import { plantAccount } from '../../../dev/seed/plant/plantAccount';
-import { currentStack } from '../../../dev/stack/environment';
+import { openEmulatedFirebase } from '../../dev/emulatedFirebase';
+import { seedContext } from '../../dev/seed/plant/context';
+import { plantAccount } from '../../dev/seed/plant/plantAccount';
+import { currentStack } from '../../dev/stack/environment';
 
 /** A new account, and the app's own Firebase signed in to it. */
 export async function newClient(given = {}) {
@@ -17,5 +18,5 @@ export async function newClient(given = {}) {
     firebase.auth,
     await seedContext().auth.createCustomToken(account.id),
   );
-  return { account, firebase };
+  return { account, firebase, close: () => deleteApp(firebase.auth.app) };
 }

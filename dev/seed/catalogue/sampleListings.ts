@@ -122,5 +122,9 @@ export function sampleListings(now: Millis): ListingPlan[] {
   });
   return plans
     .sort((a, b) => a.at - b.at)
-    .map(plan => ({ ...plan, pictures: picturesFor(plan.details) }));
+    .map(plan => ({
+      ...plan,
+      pictures: picturesFor(plan.details),
+      hasVideo: plan.details.type === 'villa',
+    }));
 }

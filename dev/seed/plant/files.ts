@@ -1,5 +1,8 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { currentStack } from '../../stack/environment';
+import { ROOT } from '../../stack/paths';
 import { mediaFolderOf } from '../../standIns/mediaFolder';
 import type { Picture } from '../catalogue/gallery';
 import { drawPaper } from '../pictures/drawPaper';
@@ -41,4 +44,10 @@ export async function plantPaper(
     sharp(Buffer.from(drawPaper(heading, lines)), { density: PAPER_DENSITY }),
   );
   return mediaFolderOf(currentStack()).put({ bytes, uploaderId, visibility: 'private' });
+}
+
+/** Stores a short pan across one of the drawn rooms, and gives its path. */
+export async function plantVideo(uploaderId: string): Promise<string> {
+  const bytes = await readFile(join(ROOT, 'dev/seed/pictures/walkthrough.mp4'));
+  return mediaFolderOf(currentStack()).put({ bytes, uploaderId, visibility: 'public' });
 }

@@ -19,6 +19,7 @@ export interface ListingPlan {
   details: ListingDetails;
   /** The cover comes first. */
   pictures: Picture[];
+  hasVideo?: boolean;
   /** When it reached its status. */
   at: Millis;
   /** What the reviewer found, where not everything passed. */

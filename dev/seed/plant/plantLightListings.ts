@@ -55,6 +55,7 @@ function liveListing(
     rejectReason: null,
     withdrawReason: null,
     viewCount: 0,
+    dailyViews: {},
     enquiryCount: 0,
     createdAt: time,
     submittedAt: time,

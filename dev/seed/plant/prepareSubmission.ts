@@ -7,7 +7,7 @@ import {
 } from '../../../domain/listing/submission';
 import { CLIENT_NAMES } from '../catalogue/people';
 import { createChance } from '../pictures/chance';
-import { plantPaper, plantPhoto } from './files';
+import { plantPaper, plantPhoto, plantVideo } from './files';
 import type { ListingPlan } from './listingPlan';
 
 const HEADINGS: Record<PaperKind, string> = {
@@ -49,13 +49,17 @@ function paperLines({ status, details }: ListingPlan, ownership: Ownership): str
 export async function prepareSubmission(plan: ListingPlan): Promise<Submission> {
   const { seller, details, pictures } = plan;
   const ownership = inventOwnership(plan);
-  const media = await Promise.all(
+  const photos = await Promise.all(
     pictures.map(async (picture, index) => ({
       id: `photo-${index + 1}`,
       kind: 'photo',
       ...(await plantPhoto(seller.id, picture)),
     })),
   );
+  const videos = plan.hasVideo
+    ? [{ id: 'tour', kind: 'video', storagePath: await plantVideo(seller.id), thumbPath: null }]
+    : [];
+  const media = [...photos, ...videos];
   const papers = await Promise.all(
     papersNeeded(details, seller.sellerKind)
       .flatMap(alternatives => alternatives.slice(0, 1))

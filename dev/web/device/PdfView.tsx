@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import type { PdfViewProps } from '../../../src/services/device';
+import type { FileViewProps } from '../../../src/services/device';
 
-export default function PdfView({ uri, label, onError }: PdfViewProps): ReactElement {
+export default function PdfView({ uri, label, onError }: FileViewProps): ReactElement {
   const sheetRef = useRef<HTMLDivElement>(null);
   const fail = useEffectEvent(onError);
 

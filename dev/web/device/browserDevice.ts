@@ -2,7 +2,10 @@ import type { Device } from '../../../src/services/device';
 import DayPicker from './DayPicker';
 import { createKeptFiles } from './keptFiles';
 import PdfView from './PdfView';
+import { permissions } from './permissions';
 import { pickers } from './pickers';
+import { places } from './places';
+import VideoView from './VideoView';
 
 const VIBRATIONS = { success: [20], warning: [20, 60, 20], error: [30, 50, 30, 50, 30] };
 
@@ -12,7 +15,10 @@ export function createBrowserDevice(phoneName: string): Device {
     files: createKeptFiles(phoneName),
     // Safari and Firefox have no Vibration API.
     vibrate: outcome => navigator.vibrate?.(VIBRATIONS[outcome]),
+    permissions,
+    places,
     PdfView,
+    VideoView,
     DayPicker,
   };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PAPERS, PAPER_KINDS } from '../../../domain/listing/submission';
+import { isOneOf } from '../../../domain/lists';
 import type { ListingEditor } from '../../hooks/useListingEditor';
 import { wordPaperChoice } from '../../i18n/wordPaperChoice';
-import { isOneOf } from '../../utils/lists';
 import AddPaperRow from '../files/AddPaperRow';
 import AttachmentRow from '../files/AttachmentRow';
 import Slab from '../kit/Slab';

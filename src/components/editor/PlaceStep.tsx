@@ -20,7 +20,7 @@ export default function PlaceStep({ editor }: { editor: ListingEditor }): ReactE
           name="details.mode"
           label={t('listing.fields.mode')}
           values={MODES}
-          labelOf={mode => t(`listing.modes.${mode}`)}
+          labelOf={mode => t(`words.mode.${mode}`)}
         />
         <FormChoices
           control={control}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { toggled } from '../../../domain/lists';
 import { useFormField, type FormFieldProps } from '../../hooks/useFormField';
-import { toggled } from '../../utils/lists';
 import Choices, { type ChoicesProps } from '../kit/Choices';
 import Field from './Field';
 

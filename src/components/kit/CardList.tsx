@@ -1,20 +1,26 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Millis } from '../../../domain/time';
 import { theme } from '../../constants/theme';
 import type { Paged } from '../../hooks/loadable';
 import { useOnline } from '../../hooks/useOnline';
 import { wordRefusal } from '../../i18n/wordRefusal';
 import ActionButton from './ActionButton';
+import AgeNotice from './AgeNotice';
 import Notice from './Notice';
 import NotLoaded from './NotLoaded';
 import Waiting from './Waiting';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: Paged;
-  /** Undefined until there is an answer, so that a failure never looks like an empty list. */
+  /** Undefined until there is an answer. */
   items: readonly Item[] | undefined;
+  /** When the items were read, if the query's own time does not tell. */
+  at?: Millis;
+  header?: ReactNode;
   empty: ReactElement;
 }
 
@@ -27,13 +33,16 @@ const FOLLOW_TOP = { disabled: true };
 export default function CardList<Item>({
   query,
   items,
+  at,
+  header,
   empty,
   ...list
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const [pulled, setPulled] = useState(false);
-  const hasRows = !!items?.length;
+  const ref = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(ref);
 
   const refresh = async (): Promise<void> => {
     setPulled(true);
@@ -41,32 +50,42 @@ export default function CardList<Item>({
     setPulled(false);
   };
   const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage?.();
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
   };
-  const retry = (): unknown =>
-    query.isFetchNextPageError ? query.fetchNextPage?.() : query.refetch();
 
-  const footer = query.error ? (
+  // An old "nothing" is no answer while the server cannot be asked.
+  const isKnownEmpty = items && online && !query.error;
+  const nextPage = query.isFetchNextPageError ? (
     <Notice tone="bad" text={wordRefusal(t, query.error)}>
-      <ActionButton look="dark" label={t('common.retry')} busy={query.isFetching} onPress={retry} />
+      <ActionButton look="dark" label={t('common.retry')} onPress={loadMore} />
     </Notice>
   ) : (
-    query.hasNextPage && <Waiting />
+    <Waiting />
   );
 
   return (
     <FlashList
+      ref={ref}
+      tabIndex={0}
       data={items}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={FOLLOW_TOP}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
-      ListEmptyComponent={items ? empty : <NotLoaded query={query} />}
-      ListFooterComponent={(online && hasRows && footer) || null}
+      ListHeaderComponent={
+        <>
+          {header && <View style={styles.above}>{header}</View>}
+          {!!items?.length && (
+            <AgeNotice query={query} at={at ?? query.fulfilledTimeStamp} style={styles.above} />
+          )}
+        </>
+      }
+      ListEmptyComponent={isKnownEmpty ? empty : <NotLoaded query={query} />}
+      ListFooterComponent={online && query.hasNextPage ? nextPage : null}
       ListFooterComponentStyle={styles.footer}
       refreshing={pulled}
       onRefresh={refresh}
-      onEndReached={loadMore}
+      onEndReached={query.isFetchNextPageError ? undefined : loadMore}
       onEndReachedThreshold={2}
       {...list}
     />
@@ -75,6 +94,7 @@ export default function CardList<Item>({
 
 const styles = StyleSheet.create({
   content: { padding: theme.space.lg },
+  above: { marginBottom: theme.space.md },
   gap: { height: theme.space.md },
   footer: { paddingTop: theme.space.md },
 });

@@ -28,7 +28,7 @@ export default function Headline({ details }: { details: ListingDetails }): Reac
         <Pill
           dot
           tone={details.mode === 'sale' ? 'good' : 'info'}
-          label={t(`listing.modes.${details.mode}`)}
+          label={t(`words.mode.${details.mode}`)}
         />
         {details.isNewLaunch && <Pill dot tone="info" label={t('listing.fields.isNewLaunch')} />}
       </Row>

@@ -3,25 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useProfile } from '../../contexts/ProfileContext';
-import { useFilters } from '../../hooks/useFilters';
 import Avatar from '../kit/Avatar';
 import Column from '../kit/Column';
 import Icon from '../kit/Icon';
+import RoundButton from '../kit/RoundButton';
 import Row from '../kit/Row';
 import Tappable from '../kit/Tappable';
 import Words from '../kit/Words';
-import FilterChips from './FilterChips';
-import LocalitySheet from './LocalitySheet';
+import AppliedChips from './AppliedChips';
+import FilterSheet from './FilterSheet';
 import ModeSwitch from './ModeSwitch';
+import QuickChips from './QuickChips';
+import ResultsBar from './ResultsBar';
+import SearchSheet from './SearchSheet';
 
 /** Home's dark block, and the chips under it. */
 export default function SearchHeader(): ReactElement {
   const { t } = useTranslation();
   const { name } = useProfile();
-  const [, change] = useFilters();
-  const [searching, setSearching] = useState(false);
+  const [sheet, setSheet] = useState<'search' | 'filters'>();
+  const close = (): void => setSheet(undefined);
   return (
-    <Column gap="md" style={styles.header}>
+    <Column gap="sm" style={styles.header}>
       <Column gap="md" style={styles.block}>
         <Row gap="md">
           <Avatar name={name} />
@@ -34,35 +37,44 @@ export default function SearchHeader(): ReactElement {
             </Words>
           </Column>
         </Row>
-        <Tappable onPress={() => setSearching(true)} style={styles.bar}>
-          <Icon name="search" size={20} />
-          <Words color="muted" numberOfLines={1}>
-            {t('search.bar')}
-          </Words>
-        </Tappable>
+        <Row>
+          <Tappable onPress={() => setSheet('search')} style={styles.bar}>
+            <Icon name="search" size={20} />
+            <Words color="muted" numberOfLines={1}>
+              {t('search.bar')}
+            </Words>
+          </Tappable>
+          <RoundButton
+            icon="options-outline"
+            label={t('search.filters')}
+            ground="nightRaised"
+            color="onFill"
+            onPress={() => setSheet('filters')}
+          />
+        </Row>
         <ModeSwitch />
       </Column>
-      <FilterChips />
-      {searching && (
-        <LocalitySheet
-          onChoose={locality => change({ localities: [locality] })}
-          onClose={() => setSearching(false)}
-        />
-      )}
+      <QuickChips />
+      <AppliedChips />
+      <ResultsBar />
+      {sheet === 'search' && <SearchSheet onClose={close} />}
+      {sheet === 'filters' && <FilterSheet onClose={close} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   // Reaches through the list's padding to the edges of the screen.
-  header: { margin: -theme.space.lg, marginBottom: theme.space.md },
+  header: { margin: -theme.space.lg, marginBottom: -theme.space.sm },
   block: {
+    marginBottom: theme.space.xs,
     padding: theme.space.lg,
     borderBottomLeftRadius: theme.radius.slab,
     borderBottomRightRadius: theme.radius.slab,
     backgroundColor: theme.colors.night,
   },
   bar: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',

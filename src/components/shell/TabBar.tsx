@@ -8,7 +8,10 @@ import Icon from '../kit/Icon';
 import Tappable from '../kit/Tappable';
 import Words from '../kit/Words';
 
-const ICONS = { Home: 'home', Profile: 'person' } as const satisfies Record<TabName, string>;
+const ICONS = { Home: 'home', Shortlist: 'heart', Profile: 'person' } as const satisfies Record<
+  TabName,
+  string
+>;
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();

@@ -26,9 +26,12 @@ export const common = inEveryLanguage({
     tabs: {
       Home: 'Home',
       Profile: 'Profile',
+      Shortlist: 'Shortlist',
     },
     nextPicture: 'Next picture',
     previousPicture: 'Previous picture',
+    clear: 'Clear',
+    savedAgo: 'Saved {{when}}.',
   },
   hi: {
     back: 'पीछे',
@@ -55,9 +58,12 @@ export const common = inEveryLanguage({
     tabs: {
       Home: 'होम',
       Profile: 'प्रोफ़ाइल',
+      Shortlist: 'शॉर्टलिस्ट',
     },
     nextPicture: 'अगली तस्वीर',
     previousPicture: 'पिछली तस्वीर',
+    clear: 'साफ़ करें',
+    savedAgo: '{{when}} सहेजा गया।',
   },
   te: {
     back: 'వెనుకకు',
@@ -84,8 +90,11 @@ export const common = inEveryLanguage({
     tabs: {
       Home: 'హోమ్',
       Profile: 'ప్రొఫైల్',
+      Shortlist: 'షార్ట్‌లిస్ట్',
     },
     nextPicture: 'తర్వాతి చిత్రం',
     previousPicture: 'మునుపటి చిత్రం',
+    clear: 'తీసేయండి',
+    savedAgo: '{{when}} సేవ్ చేసినది.',
   },
 });

@@ -34,6 +34,7 @@ export const problems = inEveryLanguage({
     fileRepeated: 'The same file was added twice.',
     reasonNeeded: 'Write the reason, so that the seller can put it right.',
     launchNeedsRera: 'A new launch must pass the RERA check.',
+    budgetOrder: 'The highest budget is below the lowest.',
   },
   hi: {
     required: 'यह ज़रूरी है।',
@@ -67,6 +68,7 @@ export const problems = inEveryLanguage({
     fileRepeated: 'एक ही फ़ाइल दो बार जोड़ी गई है।',
     reasonNeeded: 'कारण लिखें, ताकि विक्रेता उसे ठीक कर सके।',
     launchNeedsRera: 'नए लॉन्च का RERA जाँच में पास होना ज़रूरी है।',
+    budgetOrder: 'अधिकतम बजट न्यूनतम से कम है।',
   },
   te: {
     required: 'ఇది తప్పనిసరి.',
@@ -100,5 +102,6 @@ export const problems = inEveryLanguage({
     fileRepeated: 'ఒకే ఫైల్‌ను రెండుసార్లు జోడించారు.',
     reasonNeeded: 'విక్రేత సరిచేసుకునేలా కారణం రాయండి.',
     launchNeedsRera: 'కొత్త లాంచ్ RERA తనిఖీలో తప్పక పాస్ కావాలి.',
+    budgetOrder: 'గరిష్ఠ బడ్జెట్ కనిష్ఠం కంటే తక్కువగా ఉంది.',
   },
 });

@@ -27,6 +27,8 @@ export const refusals = inEveryLanguage({
     triesLeft_other: '{{count}} tries left.',
     waitMinutes_one: 'Wait {{count}} minute.',
     waitMinutes_other: 'Wait {{count}} minutes.',
+    shortlistFull: 'Your shortlist holds 100 homes. Remove one to add another.',
+    noLocation: 'Your location is not available. Type the place instead.',
   },
   hi: {
     unreachable: 'पक्का से संपर्क नहीं हो सका। इंटरनेट जाँचकर फिर कोशिश करें।',
@@ -53,6 +55,8 @@ export const refusals = inEveryLanguage({
     triesLeft_other: '{{count}} कोशिशें बाकी।',
     waitMinutes_one: '{{count}} मिनट रुकें।',
     waitMinutes_other: '{{count}} मिनट रुकें।',
+    shortlistFull: 'आपकी शॉर्टलिस्ट में 100 घर हैं। नया जोड़ने के लिए एक हटाएँ।',
+    noLocation: 'आपकी लोकेशन नहीं मिली। जगह खुद लिखें।',
   },
   te: {
     unreachable: 'పక్కాకు కనెక్ట్ కాలేకపోయాం. ఇంటర్నెట్ చూసి మళ్లీ ప్రయత్నించండి.',
@@ -79,5 +83,7 @@ export const refusals = inEveryLanguage({
     triesLeft_other: 'ఇంకా {{count}} ప్రయత్నాలు ఉన్నాయి.',
     waitMinutes_one: '{{count}} నిమిషం ఆగండి.',
     waitMinutes_other: '{{count}} నిమిషాలు ఆగండి.',
+    shortlistFull: 'మీ షార్ట్‌లిస్ట్‌లో 100 ఇళ్లు ఉన్నాయి. మరొకటి చేర్చడానికి ఒకటి తీసేయండి.',
+    noLocation: 'మీ లొకేషన్ అందుబాటులో లేదు. ప్రదేశాన్ని టైప్ చేయండి.',
   },
 });

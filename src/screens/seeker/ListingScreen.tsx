@@ -1,36 +1,66 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordKind } from '../../../domain/wording/figures';
+import AgeNotice from '../../components/kit/AgeNotice';
 import NotLoaded from '../../components/kit/NotLoaded';
 import Page from '../../components/kit/Page';
+import Row from '../../components/kit/Row';
 import Scroller from '../../components/kit/Scroller';
 import Signpost from '../../components/kit/Signpost';
 import ChecksSlab from '../../components/listing/ChecksSlab';
+import CompareButton from '../../components/listing/CompareButton';
 import DetailsSlab from '../../components/listing/DetailsSlab';
 import Gallery from '../../components/listing/Gallery';
 import Headline from '../../components/listing/Headline';
+import Heart from '../../components/listing/Heart';
+import MapSlab from '../../components/listing/MapSlab';
 import SellerSlab from '../../components/listing/SellerSlab';
+import StatusPill from '../../components/listing/StatusPill';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useListing } from '../../hooks/useListing';
+import { useViewCount } from '../../hooks/useViewCount';
 import type { ScreenProps } from '../../navigation/routes';
-import { useListingQuery } from '../../store/api/searchApi';
 
 export default function ListingScreen({ route }: ScreenProps<'Listing'>): ReactElement {
   const { t } = useTranslation();
-  const query = useListingQuery(route.params.listingId);
-  const listing = query.currentData;
+  const lang = useLanguage();
+  const { listingId } = route.params;
+  const { query, listing, at } = useListing(listingId);
+  useViewCount(listingId);
+
+  if (!listing) {
+    return (
+      <Page title={t('listing.title')}>
+        {listing === null ? (
+          <Signpost icon="home-outline" title={t('listing.gone')} text={t('listing.goneText')} />
+        ) : (
+          <NotLoaded query={query} />
+        )}
+      </Page>
+    );
+  }
+
+  const isLive = listing.status === 'live';
+  const actions = listing.isNewLaunch && (
+    <Row>
+      <CompareButton listing={listing} />
+    </Row>
+  );
   return (
-    <Page title={t('listing.title')}>
-      {listing === undefined && <NotLoaded query={query} />}
-      {listing === null && (
-        <Signpost icon="home-outline" title={t('listing.gone')} text={t('listing.goneText')} />
-      )}
-      {listing && (
-        <Scroller>
-          <Gallery media={listing.media} />
-          <Headline details={listing} />
-          <ChecksSlab listing={listing} />
-          <DetailsSlab details={listing} />
-          <SellerSlab listing={listing} />
-        </Scroller>
-      )}
+    <Page
+      title={wordKind(listing, lang)}
+      action={isLive && <Heart listing={listing} />}
+      footer={isLive && actions}>
+      <Scroller>
+        <AgeNotice query={query} at={at} />
+        {!isLive && <StatusPill status={listing.status} />}
+        <Gallery media={listing.media} />
+        <Headline details={listing} />
+        <ChecksSlab listing={listing} />
+        <DetailsSlab details={listing} />
+        <MapSlab listing={listing} />
+        <SellerSlab listing={listing} />
+      </Scroller>
     </Page>
   );
 }

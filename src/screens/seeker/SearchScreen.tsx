@@ -1,32 +1,35 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Listing } from '../../../domain/listing/listing';
 import CardList from '../../components/kit/CardList';
 import Column from '../../components/kit/Column';
-import Signpost from '../../components/kit/Signpost';
 import ListingCard from '../../components/listing/ListingCard';
+import NoMatches from '../../components/search/NoMatches';
 import SearchHeader from '../../components/search/SearchHeader';
 import LightStatusBar from '../../components/shell/LightStatusBar';
 import { theme } from '../../constants/theme';
-import { useAppSelector } from '../../hooks/useStore';
-import { useSearchInfiniteQuery } from '../../store/api/searchApi';
+import { useResults } from '../../hooks/useResults';
+
+const drawCard: ListRenderItem<Listing> = ({ item }) => <ListingCard listing={item} />;
 
 export default function SearchScreen(): ReactElement {
-  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const query = useSearchInfiniteQuery(useAppSelector(state => state.search));
+  const { query, listings, at } = useResults();
   return (
     <Column fill style={styles.page}>
       <LightStatusBar />
       <View style={[styles.behindStatusBar, { height: top }]} />
       <CardList
+        testID="results"
         query={query}
-        items={query.currentData?.pages.flatMap(page => page.items)}
+        items={listings}
+        at={at}
         keyExtractor={listing => listing.id}
-        renderItem={({ item }) => <ListingCard listing={item} />}
-        ListHeaderComponent={SearchHeader}
-        empty={<Signpost icon="search" title={t('search.empty')} />}
+        renderItem={drawCard}
+        header={<SearchHeader />}
+        empty={<NoMatches />}
       />
     </Column>
   );

@@ -32,7 +32,7 @@ export default function SellerDashboardScreen({
         renderItem={({ item }) =>
           item.status === 'draft' ? <DraftCard draft={item} /> : <HoldingCard listing={item} />
         }
-        ListHeaderComponent={VerificationNotice}
+        header={<VerificationNotice />}
         empty={
           <Signpost
             icon="business-outline"

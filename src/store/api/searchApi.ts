@@ -4,9 +4,9 @@ import type { Search } from '../../../domain/queries/searchQueries';
 import { searchPage } from '../../../domain/search/searchPage';
 import { cursorAt, type SearchCursor } from '../../../domain/search/sortOrders';
 import { readQuery } from '../../services/documents';
-import { readListing } from '../../services/listings';
+import { readListing, readLiveListings } from '../../services/listings';
 import { api } from './api';
-import { pagedBy, reading } from './endpointKinds';
+import { calling, pagedBy, reading } from './endpointKinds';
 
 export const searchApi = api.injectEndpoints({
   endpoints: build => ({
@@ -17,6 +17,11 @@ export const searchApi = api.injectEndpoints({
       ),
       providesTags: ['Listings'],
     }),
+    liveListings: build.query({
+      queryFn: reading(({ firebase }, ids: string[]) => readLiveListings(firebase, ids)),
+      keepUnusedDataFor: 0,
+    }),
+    countView: build.mutation({ queryFn: calling('countView') }),
     listing: build.query({
       queryFn: reading(({ firebase }, id: string) => readListing(firebase, id)),
       providesTags: ['Listings'],
@@ -24,4 +29,9 @@ export const searchApi = api.injectEndpoints({
   }),
 });
 
-export const { useSearchInfiniteQuery, useListingQuery } = searchApi;
+export const {
+  useSearchInfiniteQuery,
+  useListingQuery,
+  useLiveListingsQuery,
+  useCountViewMutation,
+} = searchApi;

@@ -1,40 +1,40 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
-import { SECOND } from '../../../domain/time';
 import type { User } from '../../../domain/user';
 import { refreshClaims } from '../../services/account';
 import { watchDocument } from '../../services/documents';
+import { keepWatching, type Stop } from '../../services/keepWatching';
 import { api } from '../api/api';
 import type { RootState } from '../rootReducer';
 import { profileReceived, userChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../storeTypes';
+import { followShortlist } from './shortlist';
 
-type Stop = () => void;
-const LISTEN_AGAIN_AFTER = 5 * SECOND;
+/** What runs for as long as a member is signed in. The rules deny all of it without a profile. */
+const FOLLOWERS = [followShortlist];
 
-const followProfile =
+const followUser =
   (userId: string): AppThunk<Stop> =>
   (dispatch, _, { firebase }) => {
     let latest: User | null | undefined;
-    let stop: Stop;
+    let followers: Stop[] | undefined;
 
-    const receive = async (profile: User | null): Promise<void> => {
-      latest = profile;
-      if (profile?.deletedAt) return signOut(firebase.auth);
-      // Screens that need a role open only once the token carries it.
-      if (profile) await Promise.allSettled([refreshClaims(firebase, profile)]);
-      if (latest === profile) dispatch(profileReceived(profile));
-    };
-    const listen = (): void => {
-      stop = watchDocument<User>(firebase, `users/${userId}`)(receive, () => {
-        const timer = setTimeout(listen, LISTEN_AGAIN_AFTER);
-        stop = () => clearTimeout(timer);
-      });
-    };
+    const stopProfile = keepWatching(
+      watchDocument<User>(firebase, `users/${userId}`),
+      async profile => {
+        latest = profile;
+        if (profile?.deletedAt) return signOut(firebase.auth);
+        // Screens that need a role open only once the token carries it.
+        if (profile) await Promise.allSettled([refreshClaims(firebase, profile)]);
+        if (latest !== profile) return;
+        dispatch(profileReceived(profile));
+        if (profile) followers ??= FOLLOWERS.map(follow => dispatch(follow(userId)));
+      },
+    );
 
-    listen();
     return () => {
       latest = undefined;
-      stop();
+      stopProfile();
+      followers?.forEach(stop => stop());
     };
   };
 
@@ -42,20 +42,20 @@ const followProfile =
 export const followSession =
   (): AppThunk<Stop> =>
   (dispatch, getState, { firebase, device }) => {
-    let stopProfile: Stop | undefined;
+    let stopUser: Stop | undefined;
     const stopAuth = onAuthStateChanged(firebase.auth, user => {
-      stopProfile?.();
+      stopUser?.();
       const userId = user?.uid ?? null;
       if (userId !== getState().session.userId) {
         dispatch(userChanged(userId));
         dispatch(api.util.resetApiState());
         void device.files.discardAll();
       }
-      stopProfile = userId ? dispatch(followProfile(userId)) : undefined;
+      stopUser = userId ? dispatch(followUser(userId)) : undefined;
     });
     return () => {
       stopAuth();
-      stopProfile?.();
+      stopUser?.();
     };
   };
 

@@ -1,6 +1,6 @@
-import express from 'express';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import express from 'express';
 import { MEDIA_ROUTE } from '../../../dev/mediaClient';
 import { createPhoneMediaStore } from '../../../dev/phone/mediaStore';
 import { createMediaFolder } from '../../../dev/standIns/mediaFolder';

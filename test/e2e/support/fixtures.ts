@@ -20,6 +20,11 @@ export const test = base.extend({
       contexts.push(context);
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', error => errors.push(error.stack));
+      // React reports what an error boundary catches to the console alone.
+      phone.page.on(
+        'console',
+        line => /^(%o\s+%s\s+%s\s+)?\w*Error:/.test(line.text()) && errors.push(line.text()),
+      );
       await phone.launch();
       if (account) await phone.signIn(account);
       return phone;

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { currentStack } from '../../../dev/stack/environment';
 import { inspectScreen } from './inspect';
 
 /** One user's app, driven by what its screen says. */
@@ -25,8 +26,13 @@ export class Phone {
 
   button = name => this.control('button', name);
   field = name => this.control('textbox', name);
-  text = text => this.page.getByText(text).filter({ visible: true });
-  all = testId => this.page.getByTestId(testId).filter({ visible: true });
+  text = text => this.inView(this.page.getByText(text));
+  all = testId => this.inView(this.page.getByTestId(testId));
+
+  /** A closed tab is still drawn, underneath the open one. */
+  inView(locator) {
+    return locator.filter({ visible: true }).and(this.page.locator(':not([aria-hidden=true] *)'));
+  }
 
   // A sheet comes after the screen under it.
   tap = name => this.button(name).last().click();
@@ -52,6 +58,27 @@ export class Phone {
 
   lacks = text => expect(this.text(text)).toHaveCount(0);
   setOffline = offline => this.page.context().setOffline(offline);
-  restart = () => this.page.reload();
+
+  async restart() {
+    // The store is written to storage at most every 100 ms.
+    await this.page.waitForTimeout(300);
+    await this.page.reload();
+  }
+
+  /** Does something, and waits until Firestore has taken the write that it causes. */
+  async saving(action) {
+    const committed = this.page.waitForResponse(/documents:commit/);
+    await action();
+    expect((await committed).ok()).toBe(true);
+  }
+
+  /** The phone has a network, but Firebase does not answer. Gives the way to end that. */
+  async loseServer() {
+    const { firestore, functions } = currentStack().ports;
+    const isFirebase = url => [firestore, functions].includes(Number(url.port));
+    await this.page.route(isFirebase, route => route.abort());
+    return () => this.page.unroute(isFirebase);
+  }
+
   inspect = name => inspectScreen(this, name);
 }

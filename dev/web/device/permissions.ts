@@ -1,0 +1,36 @@
+import type { Permissions } from '../../../src/services/device';
+import { places } from './places';
+
+async function tryCapture(constraints: MediaStreamConstraints): Promise<boolean> {
+  try {
+    const stream = await navigator.mediaDevices.getUserMedia(constraints);
+    stream.getTracks().forEach(track => track.stop());
+    return true;
+  } catch (error) {
+    // Having no camera or microphone is not a refusal.
+    return Object(error).name === 'NotFoundError';
+  }
+}
+
+/** A browser asks only when the thing is used. */
+const ASK = {
+  camera: () => tryCapture({ video: true }),
+  microphone: () => tryCapture({ audio: true }),
+  location: () =>
+    places.locate().then(
+      () => true,
+      (error: GeolocationPositionError) => error.code !== error.PERMISSION_DENIED,
+    ),
+};
+
+export const permissions: Permissions = {
+  async check(name) {
+    const { state } = await navigator.permissions.query({
+      name: name === 'location' ? 'geolocation' : name,
+    });
+    return state === 'prompt' ? null : state === 'granted';
+  },
+  request: async name => (await permissions.check(name)) ?? ASK[name](),
+  // eslint-disable-next-line no-alert -- A page cannot open the browser's settings.
+  openSettings: () => window.alert('Allow it under the icon at the left of the address bar.'),
+};
