@@ -45,7 +45,10 @@ module.exports = [
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones }],
-      'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import-x/order': [
+        'error',
+        { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
+      ],
       'no-void': ['error', { allowAsStatement: true }],
       'react-native/no-color-literals': 'error',
     },

@@ -1,5 +1,6 @@
 // Gradle and Xcode run this file before they bundle a release, so it is plain CommonJS.
 const { object, string } = require('yup');
+const written = require('./release.json');
 
 const filled = string().trim().required('${path} is empty');
 
@@ -12,8 +13,6 @@ const schema = object({
   }),
   googleMapsKey: string().trim().defined(),
 });
-
-const written = require('./release.json');
 
 try {
   module.exports = schema.validateSync(written, { abortEarly: false });

@@ -22,6 +22,7 @@ export const REFUSAL_CODES = [
   'ownCase',
   'shortlistFull',
   'noLocation',
+  'cameraFailed',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

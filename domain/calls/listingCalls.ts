@@ -19,6 +19,18 @@ export const listingCalls = {
     result: returns(),
     perHour: 120,
   }),
+  relistListing: defineCall({
+    access: 'verifiedSeller',
+    input: object({ listingId: idField() }),
+    result: returns(),
+    perHour: 120,
+  }),
+  deleteListing: defineCall({
+    access: 'member',
+    input: object({ listingId: idField() }),
+    result: returns(),
+    perHour: 120,
+  }),
   countView: defineCall({
     access: 'member',
     input: object({ listingId: idField() }),

@@ -1,7 +1,7 @@
 import type { Point } from '../geo';
 import { localityByName } from '../localities/localities';
 import { pricePerSqft } from '../money';
-import { keysOfListing } from '../search/searchKeys';
+import { keysOfListing, type SearchKeys } from '../search/searchKeys';
 import type { Millis } from '../time';
 import type { SellerKind } from '../user';
 import type { DetailField, ListingDetails } from './details';
@@ -45,7 +45,7 @@ export interface StoredOwnership extends Ownership {
 
 interface DerivedFields extends Point {
   pricePerSqft: number;
-  searchKeys: string[];
+  searchKeys: SearchKeys;
 }
 
 /** The fields that follow from the seller's details. */
@@ -95,6 +95,8 @@ export interface Listing<Time = Millis>
   submittedAt: Time;
   /** When it first went live. "Newest" sorts by this, so an edit cannot bump a listing. */
   publishedAt: Time | null;
+  /** Set while a deleted listing waits to be purged. */
+  deletedAt: Time | null;
 }
 
 export type SellerListing<Time = Millis> = DraftListing<Time> | Listing<Time>;

@@ -30,12 +30,12 @@ export function searchQueries({ filters, sort }: Search, after: SearchCursor | n
   if (filters.minPrice !== null) shared.push(['price', '>=', filters.minPrice]);
   if (filters.maxPrice !== null) shared.push(['price', '<=', filters.maxPrice]);
 
-  const keys = keysOfFilters(filters);
+  const { name, keys } = keysOfFilters(filters);
   const withinTerms = Math.floor((MAX_QUERY_TERMS - orderBy.length) / (shared.length + 1));
   const perQuery = Math.min(MAX_DISJUNCTIONS, withinTerms);
   return inGroups(keys, perQuery).map(group => ({
     from: 'listings',
-    where: [['searchKeys', 'array-contains-any', group], ...shared],
+    where: [[`searchKeys.${name}`, 'in', group], ...shared],
     orderBy,
     startAfter,
     limit: PAGE_LIMIT,

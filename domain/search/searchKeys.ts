@@ -2,41 +2,40 @@ import { PROPERTY_TYPES, type ListingDetails } from '../listing/details';
 import { TOP_BHK_BAND, type SearchFilters } from './filters';
 
 /*
- * A key names one choice of every filter but the budget: "sale|apartment|Kondapur|2|*". A listing
- * holds each key that should find it, and matches a search when the two share one. Firestore counts
- * every filter of every disjunction against a limit of 100, so a filter for each field would run out
- * at 13 disjunctions, and need 64 indexes where this needs 4.
+ * Firestore counts every filter of every disjunction against a limit of 100, so a filter for each
+ * field would run out at 12 disjunctions. Instead a listing holds its values joined up, once for
+ * each set of filters that a search can use: `{mode_bhk: 'sale|2', mode_type: 'sale|villa', …}`.
+ * One array of keys would need fewer indexes, but the emulator searches it five times as slowly.
  */
 
-const ANY = '*';
-type Choice = string | number;
-
-const combinations = (choices: Choice[][]): string[] =>
-  choices
-    .reduce<Choice[][]>((keys, next) => keys.flatMap(key => next.map(one => [...key, one])), [[]])
-    .map(key => key.join('|'));
-
-const orAny = (chosen: Choice[]): Choice[] => (chosen.length > 0 ? [...new Set(chosen)] : [ANY]);
+export type SearchKeys = Record<string, string>;
 
 type Keyed = Pick<ListingDetails, 'mode' | 'type' | 'locality' | 'bhk' | 'isNewLaunch'>;
 
-export function keysOfListing({ mode, type, locality, bhk, isNewLaunch }: Keyed): string[] {
-  return combinations([
-    [mode],
-    [ANY, type],
-    [ANY, locality],
-    bhk ? [ANY, Math.min(bhk, TOP_BHK_BAND)] : [ANY],
-    isNewLaunch ? [ANY, 'launch'] : [ANY],
-  ]);
+export function keysOfListing({ mode, type, locality, bhk, isNewLaunch }: Keyed): SearchKeys {
+  const facets = { type, locality, bhk: bhk && Math.min(bhk, TOP_BHK_BAND), launch: isNewLaunch };
+  const keys: SearchKeys = { mode };
+  for (const [facet, value] of Object.entries(facets).filter(([, stated]) => stated)) {
+    for (const [name, key] of Object.entries(keys)) keys[`${name}_${facet}`] = `${key}|${value}`;
+  }
+  return keys;
 }
 
-export function keysOfFilters(filters: SearchFilters): string[] {
-  const everyType = PROPERTY_TYPES.every(type => filters.types.includes(type));
-  return combinations([
-    [filters.mode],
-    orAny(everyType ? [] : filters.types),
-    orAny(filters.localities),
-    orAny(filters.bhk),
-    [filters.launchesOnly ? 'launch' : ANY],
-  ]);
+/** Which of a listing's keys a search looks at, and the values that it accepts there. */
+export function keysOfFilters(filters: SearchFilters): { name: string; keys: string[] } {
+  const facets = {
+    type: PROPERTY_TYPES.every(type => filters.types.includes(type)) ? [] : filters.types,
+    locality: filters.localities,
+    bhk: filters.bhk,
+    launch: filters.launchesOnly ? [true] : [],
+  };
+  const used = Object.entries<unknown[]>(facets).filter(([, chosen]) => chosen.length > 0);
+  return {
+    name: ['mode', ...used.map(([facet]) => facet)].join('_'),
+    keys: used.reduce<string[]>(
+      (keys, [, chosen]) =>
+        keys.flatMap(key => [...new Set(chosen)].map(value => `${key}|${value}`)),
+      [filters.mode],
+    ),
+  };
 }

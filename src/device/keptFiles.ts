@@ -43,6 +43,8 @@ export const keptFiles: KeptFiles = {
 
   discard: name => removeIfThere(pathTo(name)),
 
+  discardCapture: ({ uri }) => removeIfThere(pathOf(uri)),
+
   async discardAll() {
     await removeIfThere(FOLDER);
     await emptyCaches();

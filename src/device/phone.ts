@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import type { Services } from '../services/services';
+import CameraView from './CameraView';
 import DayPicker from './DayPicker';
 import { keptFiles } from './keptFiles';
 import { createKeychainStorage } from './keychainStorage';
@@ -33,6 +34,7 @@ export function openPhone({ googleMapsKey }: { googleMapsKey: string }): Phone {
       places,
       PdfView,
       VideoView,
+      CameraView,
       DayPicker,
       // Android's map crashes the app if it is mounted without a key.
       MapView: Platform.OS === 'ios' || googleMapsKey ? MapView : undefined,

@@ -6,7 +6,11 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import {
+  launchImageLibrary,
+  type Asset,
+  type ImageLibraryOptions,
+} from 'react-native-image-picker';
 import { PDF } from '../../domain/files';
 import { Refusal } from '../../domain/refusal';
 import type { PickedFile, Pickers } from '../services/device';
@@ -15,27 +19,23 @@ import { pathOf } from './paths';
 /** Bounds the memory that decoding a photo takes later. */
 const MAX_PICKED_EDGE = 3072;
 
-function asPicked({ uri, type, fileSize }: Asset): PickedFile {
+function asPicked({ uri, type, fileSize, duration }: Asset): PickedFile {
   if (!uri || !type || !fileSize) throw new Refusal('fileRefused');
-  return { uri, contentType: type, bytes: fileSize, durationSec: null };
+  // Android gives 0 for a length that it cannot read.
+  return { uri, contentType: type, bytes: fileSize, durationSec: duration || null };
 }
 
-async function photos(limit: number): Promise<PickedFile[]> {
+async function fromGallery(options: ImageLibraryOptions): Promise<PickedFile[]> {
   const {
     assets = [],
     errorCode,
     errorMessage,
   } = await launchImageLibrary({
-    mediaType: 'photo',
-    selectionLimit: limit,
-    maxWidth: MAX_PICKED_EDGE,
-    maxHeight: MAX_PICKED_EDGE,
-    quality: 0.9,
+    ...options,
     assetRepresentationMode: 'compatible',
   });
   if (errorCode) throw new Error(errorMessage ?? errorCode);
-  // Where Android has no photo picker, its file chooser stands in and ignores the limit.
-  return assets.slice(0, limit).map(asPicked);
+  return assets.map(asPicked);
 }
 
 async function pdf(): Promise<PickedFile[]> {
@@ -57,4 +57,15 @@ async function pdf(): Promise<PickedFile[]> {
   return [{ uri: copy.localUri, contentType: PDF, bytes: size, durationSec: null }];
 }
 
-export const pickers: Pickers = { photos, pdf };
+export const pickers: Pickers = {
+  photos: limit =>
+    fromGallery({
+      mediaType: 'photo',
+      selectionLimit: limit,
+      maxWidth: MAX_PICKED_EDGE,
+      maxHeight: MAX_PICKED_EDGE,
+      quality: 0.9,
+    }),
+  video: () => fromGallery({ mediaType: 'video', selectionLimit: 1 }),
+  pdf,
+};

@@ -2,19 +2,20 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Refusal } from '../../domain/refusal';
 import { useServices } from '../contexts/ServicesContext';
-import type { Attachment, AttachmentKind } from '../services/attachments';
+import { roomFor, type Attachment, type AttachmentKind } from '../services/attachments';
 import type { PickedFile, Pickers } from '../services/device';
 import { attach, attachmentsOf } from '../store/effects/attachments';
 import { useAppDispatch, useAppSelector } from './useStore';
 import { useToast } from './useToast';
 
-export type PickFiles = (pickers: Pickers) => Promise<PickedFile[]>;
-
 export interface FormAttachments {
+  formId: string;
   all: Attachment[];
   /** True while picked files are being copied and resized. */
   preparing: boolean;
-  add: (kind: AttachmentKind, pick: PickFiles) => Promise<void>;
+  /** Tells the user of any failure itself. */
+  add: (kind: AttachmentKind, pick: (pickers: Pickers) => Promise<PickedFile[]>) => Promise<void>;
+  addFromGallery: (kind: AttachmentKind) => Promise<void>;
 }
 
 export function useAttachments(formId: string): FormAttachments {
@@ -25,11 +26,26 @@ export function useAttachments(formId: string): FormAttachments {
   const all = useAppSelector(state => attachmentsOf(state, formId), shallowEqual);
 
   const add: FormAttachments['add'] = async (kind, pick) => {
-    const picked = await pick(device.pickers);
-    if (!vendors.mediaStore) throw new Refusal('mediaUnavailable');
-    setBatches(count => count + 1);
-    await dispatch(attach(formId, kind, picked)).finally(() => setBatches(count => count - 1));
+    try {
+      if (!vendors.mediaStore) throw new Refusal('mediaUnavailable');
+      const picked = await pick(device.pickers);
+      setBatches(count => count + 1);
+      await dispatch(attach(formId, kind, picked)).finally(() => setBatches(count => count - 1));
+    } catch (error) {
+      toast.failure(error);
+    }
   };
 
-  return { all, preparing: batches > 0, add: (kind, pick) => add(kind, pick).catch(toast.failure) };
+  return {
+    formId,
+    all,
+    preparing: batches > 0,
+    add,
+    addFromGallery: kind =>
+      add(kind, pickers =>
+        kind === 'video'
+          ? pickers.video()
+          : pickers.photos(kind === 'photo' ? roomFor(kind, all) : 1),
+      ),
+  };
 }

@@ -1,38 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { get, type FieldPath, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { papersMissing, PAPER_KINDS, type PaperKind } from '../../domain/listing/submission';
-import { isOneOf } from '../../domain/lists';
+import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import { useProfile } from '../contexts/ProfileContext';
 import {
   listingFormSchema,
-  toSubmittedFiles,
   type ListingFormOutput,
   type ListingFormValues,
 } from '../services/listingForm';
-import { useSubmitListingMutation } from '../store/api/sellerApi';
-import { closeDraft } from '../store/effects/drafts';
+import { FIELDS_OF, findGaps, STEPS, type Gaps, type Step } from '../services/listingGaps';
 import { draftChanged, type Draft } from '../store/slices/draftsSlice';
 import { useAttachments, type FormAttachments } from './useAttachments';
 import { useSchemaForm } from './useSchemaForm';
 import { useAppDispatch } from './useStore';
-import { useToast } from './useToast';
-
-export const STEPS = ['place', 'figures', 'words', 'files'] as const;
-export type Step = (typeof STEPS)[number];
-
-// prettier-ignore
-const FIELDS_OF: Record<Step, FieldPath<ListingFormValues>[]> = {
-  place: ['details.type', 'details.mode', 'details.locality', 'details.address', 'details.pin'],
-  figures: [
-    'details.bhk', 'details.areaSqft', 'details.price', 'details.deposit', 'details.furnishing',
-    'details.builderName', 'details.possessionDate', 'details.configurations', 'details.reraId',
-    'details.floor', 'details.ageYears', 'details.parking',
-  ],
-  words: ['details.title', 'details.description'],
-  files: ['ownership.ownerName', 'ownership.surveyNumber', 'ownership.doorNumber'],
-};
 
 export type ListingForm = UseFormReturn<ListingFormValues, unknown, ListingFormOutput>;
 
@@ -40,74 +18,63 @@ export interface ListingEditor {
   form: ListingForm;
   details: ListingFormValues['details'];
   attachments: FormAttachments;
-  missingPapers: PaperKind[][];
-  step: Step;
+  gaps: Gaps;
+  /** True once the user has come from the preview to fill a gap. */
+  isMending: boolean;
+  step: Step | 'preview';
   goTo: (step: Step) => void;
+  /** Opens a step with its faults marked. */
+  mend: (step: Step) => void;
   next: () => void;
-  submit: () => void;
-  sending: boolean;
-  error: unknown;
 }
 
+const pathsOf = (step: Step): FieldPath<ListingFormValues>[] =>
+  step === 'files'
+    ? FIELDS_OF[step].map(field => `ownership.${field}` as const)
+    : FIELDS_OF[step].map(field => `details.${field}` as const);
+
 export function useListingEditor({ listingId, values }: Draft): ListingEditor {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const { sellerKind } = useProfile();
   const form = useSchemaForm(listingFormSchema, values);
   const attachments = useAttachments(listingId);
-  const [step, goTo] = useState<Step>('place');
-  const [submitListing, { isLoading, error }] = useSubmitListingMutation();
+  const [step, goTo] = useState<ListingEditor['step']>('place');
+  const [isMending, setMending] = useState(false);
+  const { subscribe, trigger } = form;
 
   useEffect(
     () =>
-      form.subscribe({
+      subscribe({
         formState: { values: true },
         // A copy, because Redux freezes what it is given and the form changes its values in place.
         callback: state =>
-          dispatch(
-            draftChanged({
-              listingId,
-              values: JSON.parse(JSON.stringify(state.values)),
-            }),
-          ),
+          dispatch(draftChanged({ listingId, values: JSON.parse(JSON.stringify(state.values)) })),
       }),
-    [dispatch, form, listingId],
+    [dispatch, listingId, subscribe],
   );
 
-  const papers = attachments.all.flatMap(({ kind }) =>
-    isOneOf(PAPER_KINDS, kind) ? { kind } : [],
-  );
-  const missingPapers = papersMissing(values.details, sellerKind, papers);
-
-  const send = async (output: ListingFormOutput): Promise<void> => {
-    const { all } = attachments;
-    if (!all.some(({ kind }) => kind === 'photo')) return toast.warning(t('problems.photoCount'));
-    if (missingPapers.length > 0) return toast.warning(t('problems.paperMissing'));
-    if (all.some(file => file.uploadState !== 'done')) return toast.warning(t('files.unfinished'));
-    const { data } = await submitListing({ listingId, ...output, ...toSubmittedFiles(all) });
-    if (!data) return;
-    navigation.goBack();
-    toast.success(t(`editor.sent.${data.status}`));
-    dispatch(closeDraft(listingId));
-  };
+  useEffect(() => {
+    if (isMending && step !== 'preview') void trigger(pathsOf(step));
+  }, [isMending, step, trigger]);
 
   return {
     form,
     details: values.details,
     attachments,
-    missingPapers,
+    gaps: findGaps(values, attachments.all, sellerKind),
+    isMending,
     step,
     goTo,
-    async next() {
-      const isValid = await form.trigger(FIELDS_OF[step], { shouldFocus: true });
-      if (isValid) goTo(STEPS[STEPS.indexOf(step) + 1] ?? step);
+    mend(faulty) {
+      setMending(true);
+      goTo(faulty);
     },
-    submit: form.handleSubmit(send, errors =>
-      goTo(STEPS.find(name => FIELDS_OF[name].some(field => get(errors, field))) ?? step),
-    ),
-    sending: isLoading,
-    error,
+    async next() {
+      if (step === 'preview') return;
+      const following = STEPS[STEPS.indexOf(step) + 1];
+      // The preview lists what is missing, so it can always be opened.
+      if (!following) goTo('preview');
+      else if (await trigger(pathsOf(step), { shouldFocus: true })) goTo(following);
+    },
   };
 }

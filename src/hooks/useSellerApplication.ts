@@ -28,7 +28,7 @@ interface ApplicationForm {
   form: UseFormReturn<Values, unknown, Applicant>;
   /** One for each paper that this kind of seller needs. */
   slots: { kind: ProofKind; attachment: Attachment | undefined }[];
-  add: FormAttachments['add'];
+  attachments: FormAttachments;
   /** What is wrong with the papers, once the user has tried to submit. */
   papersProblem: string | undefined;
   submit: () => void;
@@ -70,7 +70,7 @@ export function useSellerApplication(earlier: SellerApplication | null): Applica
   return {
     form,
     slots,
-    add: attachments.add,
+    attachments,
     papersProblem: form.formState.isSubmitted && !isComplete ? whyNot : undefined,
     submit,
     sending: isLoading,

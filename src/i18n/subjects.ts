@@ -1,4 +1,5 @@
 import { VOCABULARY as words } from '../../domain/wording/vocabulary';
+import { camera } from './strings/camera';
 import { common } from './strings/common';
 import { compare } from './strings/compare';
 import { dashboard } from './strings/dashboard';
@@ -17,6 +18,7 @@ import { verification } from './strings/verification';
 
 /** A string's key starts with its subject: `t('signIn.sendCode')`. */
 export const SUBJECTS = {
+  camera,
   common,
   compare,
   dashboard,

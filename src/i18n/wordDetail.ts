@@ -3,6 +3,7 @@ import type { Language } from '../../domain/language';
 import type { DetailField, ListingDetails } from '../../domain/listing/details';
 import { localityLabel } from '../../domain/localities/localities';
 import { formatRupees } from '../../domain/money';
+import { formatPin } from '../../domain/pin';
 import { wordArea } from '../../domain/wording/figures';
 import { wordMonth } from './dates';
 
@@ -21,7 +22,7 @@ export function wordDetail<Field extends DetailField>(
     mode: mode => t(`words.mode.${mode}`),
     isNewLaunch: () => t('listing.fields.isNewLaunch'),
     locality: name => localityLabel(name, lang),
-    pin: ({ lat, lng }) => `${lat}, ${lng}`,
+    pin: formatPin,
     areaSqft: area =>
       details.type === 'plot'
         ? `${wordArea(area, lang, 'sqyd')} (${wordArea(area, lang)})`

@@ -14,6 +14,7 @@ import CompareScreen from '../screens/seeker/CompareScreen';
 import ListingScreen from '../screens/seeker/ListingScreen';
 import PhotosScreen from '../screens/seeker/PhotosScreen';
 import VideoScreen from '../screens/seeker/VideoScreen';
+import CameraScreen from '../screens/seller/CameraScreen';
 import ListingEditorScreen from '../screens/seller/ListingEditorScreen';
 import PaperScreen from '../screens/seller/PaperScreen';
 import SellerDashboardScreen from '../screens/seller/SellerDashboardScreen';
@@ -33,6 +34,7 @@ const MEMBER_SCREENS = (
     <Screen name="SellerVerification" component={SellerVerificationScreen} />
     <Screen name="SellerDashboard" component={SellerDashboardScreen} />
     <Screen name="ListingEditor" component={ListingEditorScreen} />
+    <Screen name="Camera" component={CameraScreen} />
     <Screen name="Paper" component={PaperScreen} />
   </>
 );

@@ -32,6 +32,7 @@ export type Routes = {
   SellerVerification: undefined;
   SellerDashboard: undefined;
   ListingEditor: { listingId: string };
+  Camera: { formId: string; kind: AttachmentKind };
   Paper: PrivateFile;
   ReviewQueue: undefined;
   ReviewListing: ListingKey;

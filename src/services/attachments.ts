@@ -1,6 +1,14 @@
+import { problem } from '../../domain/fields';
 import { FILE_RULES, JPEG, type FilePurpose } from '../../domain/files';
 import type { UploadState } from '../../domain/listing/listing';
-import type { MediaKind, PaperKind } from '../../domain/listing/submission';
+import {
+  MAX_PAPERS,
+  MAX_PHOTOS,
+  MAX_VIDEO_SEC,
+  MAX_VIDEOS,
+  type MediaKind,
+  type PaperKind,
+} from '../../domain/listing/submission';
 import { Refusal } from '../../domain/refusal';
 import type { ProofKind } from '../../domain/sellerApplication';
 import type { KeptFiles, PickedFile } from './device';
@@ -40,6 +48,21 @@ export const partsOf = ({ file, thumb }: Attachment): FilePart[] =>
 
 const unsent = (keptName: string): FilePart => ({ keptName, storagePath: null });
 
+export function checkVideoLength({ durationSec }: PickedFile): void {
+  // Whole seconds, as on the server. A length that cannot be read here is left to the server.
+  if (Math.round(durationSec ?? 0) > MAX_VIDEO_SEC) throw new Refusal('videoTooLong');
+}
+
+const MOST = { photo: MAX_PHOTOS, video: MAX_VIDEOS, paper: MAX_PAPERS };
+
+export const roomFor = (purpose: FilePurpose, attached: Attachment[]): number =>
+  MOST[purpose] - attached.filter(({ kind }) => purposeOf(kind) === purpose).length;
+
+export function checkRoom(purpose: FilePurpose, attached: Attachment[]): void {
+  if (roomFor(purpose, attached) <= 0)
+    throw new Refusal('invalid', { problem: problem(`${purpose}Count`) });
+}
+
 /** Copies a picked file into the app's own folder, in the form in which it will be uploaded. */
 export async function keepForUpload(
   files: KeptFiles,
@@ -53,7 +76,9 @@ export async function keepForUpload(
       kind === 'photo' ? unsent(await files.keepPhoto(picked, LONGER_EDGE.thumb)) : null;
     return { contentType: JPEG, durationSec: null, file, thumb };
   }
-  const { contentType, durationSec, bytes } = picked;
+  checkVideoLength(picked);
+  const { contentType, bytes } = picked;
+  const durationSec = picked.durationSec && Math.round(picked.durationSec);
   const rule = FILE_RULES[purpose];
   if (!rule.contentTypes.includes(contentType) || bytes > rule.maxBytes) {
     throw new Refusal('fileRefused');

@@ -1,5 +1,6 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { Point } from '../../domain/geo';
+import type { MediaKind } from '../../domain/listing/submission';
 
 /** A file in a temporary place. It may vanish, so whatever matters is kept through `KeptFiles`. */
 export interface PickedFile {
@@ -12,7 +13,9 @@ export interface PickedFile {
 
 /** Each gives no files when the user cancels, and rejects when the picker fails. */
 export interface Pickers {
+  /** Not every picker keeps to the limit. */
   photos(limit: number): Promise<PickedFile[]>;
+  video(): Promise<PickedFile[]>;
   pdf(): Promise<PickedFile[]>;
 }
 
@@ -24,6 +27,8 @@ export interface KeptFiles {
   /** Rejects if the file is gone. */
   uriOf(name: string): Promise<string>;
   discard(name: string): Promise<void>;
+  /** Removes what the camera left in its temporary place. */
+  discardCapture(file: PickedFile): Promise<void>;
   /** Removes every kept file, and every copy that a viewer left in a cache. */
   discardAll(): Promise<void>;
 }
@@ -42,6 +47,28 @@ export interface Places {
   locate(): Promise<Point>;
   /** A link that shows the point in a maps app. */
   linkTo(point: Point): string;
+}
+
+export interface Recording {
+  /** Safe to repeat. */
+  stop(): void;
+  finished: Promise<PickedFile>;
+}
+
+export interface Shutter {
+  takePhoto(): Promise<PickedFile>;
+  record(): Promise<Recording>;
+}
+
+export interface CameraViewProps {
+  ref: Ref<Shutter>;
+  mode: MediaKind;
+  facing: 'back' | 'front';
+  flash: boolean;
+  /** Needs the microphone permission. */
+  withSound: boolean;
+  onReady: (lens: { hasFlash: boolean }) => void;
+  onError: () => void;
 }
 
 export interface MapViewProps {
@@ -77,6 +104,8 @@ export interface Device {
   PdfView: ComponentType<FileViewProps>;
   /** Plays for as long as it is rendered. */
   VideoView: ComponentType<FileViewProps>;
+  /** Needs the camera permission. */
+  CameraView: ComponentType<CameraViewProps>;
   /** Absent where there are no maps to draw on. */
   MapView?: ComponentType<MapViewProps>;
   /** Open for as long as it is rendered. */

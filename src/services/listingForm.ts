@@ -79,9 +79,9 @@ const inStore = (storagePath: string): FilePart => ({ keptName: null, storagePat
 
 export function toAttachments(
   formId: string,
-  { media, papers }: { media: ListingMedia[]; papers: Paper[] },
+  { media, papers, sealed }: { media: ListingMedia[]; papers: Paper[]; sealed: boolean },
 ): Attachment[] {
-  const common = { formId, uploadState: 'done', sealed: true } as const;
+  const common = { formId, uploadState: 'done', sealed } as const;
   return [
     ...media.map(({ id, kind, storagePath, thumbPath, durationSec }) => ({
       ...common,

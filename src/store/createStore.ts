@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { rememberEnhancer, rememberReducer } from 'redux-remember';
 import type { Services } from '../services/services';
 import { api } from './api/api';
+import { saveDrafts } from './effects/drafts';
 import { sendLanguageToProfile } from './effects/language';
 import { runUploadQueue } from './effects/uploadQueue';
 import { PERSISTED, rootReducer, type RootState } from './rootReducer';
@@ -9,7 +10,7 @@ import type { AppDispatch } from './storeTypes';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const EFFECTS = [runUploadQueue, sendLanguageToProfile];
+const EFFECTS = [runUploadQueue, saveDrafts, sendLanguageToProfile];
 
 export function createStore(services: Services): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
@@ -27,6 +28,7 @@ export function createStore(services: Services): AppStore {
         .prepend(listeners.middleware)
         .concat(api.middleware),
     enhancers: defaults =>
-      defaults().concat(rememberEnhancer(services.storage, PERSISTED, { prefix: 'pakka.' })),
+      // Outermost, so that effects see the saved state arrive.
+      defaults().prepend(rememberEnhancer(services.storage, PERSISTED, { prefix: 'pakka.' })),
   });
 }

@@ -22,6 +22,7 @@ async function submitFlat(seller) {
   await seller.type('Title', 'Bright corner flat');
   await seller.tap('Next');
   await fillFiles(seller);
+  await seller.tap('Preview');
   await seller.tap('Submit for review');
 }
 
@@ -75,7 +76,10 @@ test('10: editing the price sends a live listing back to review @acceptance', as
   await seller.tab('Size and price');
   await seller.type('Price', '58.5 lakh');
   await seller.tab('Photos and papers');
-  await seller.tap('Save changes');
+  await seller.tap('Preview');
+  await seller.sees('You changed: Price. The listing leaves search');
+  await seller.inspect('editor-back-to-review');
+  await seller.tap('Submit for review');
   await expect(seller.all('holding')).toContainText('Pending review');
   await expect(seller.all('holding')).toContainText('₹58.5 lakh');
 });

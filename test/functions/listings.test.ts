@@ -30,7 +30,7 @@ describe('submitting', () => {
       status: 'pending',
       revision: 1,
       pricePerSqft: 5000,
-      searchKeys: expect.arrayContaining(['sale|apartment|Kondapur|2|*']),
+      searchKeys: expect.objectContaining({ mode_locality_bhk: 'sale|Kondapur|2' }),
       lat: expect.closeTo(17.46, 1),
       lng: expect.closeTo(78.36, 1),
       media: input.media.map(item => ({ ...item, durationSec: null })),
@@ -45,6 +45,7 @@ describe('submitting', () => {
       updatedAt: timestamp(),
       submittedAt: timestamp(),
       publishedAt: null,
+      deletedAt: null,
     });
   });
 

@@ -16,6 +16,7 @@ for (const collection of [
   'throttles',
   'attachments',
   'viewMarkers',
+  'retiredListings',
   'anythingElse',
 ]) {
   describeAccess(collection, record(collection, {}));

@@ -60,6 +60,7 @@ function liveListing(
     createdAt: time,
     submittedAt: time,
     publishedAt: time,
+    deletedAt: null,
     updatedAt: time,
   };
 }

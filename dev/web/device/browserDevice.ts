@@ -1,4 +1,5 @@
 import type { Device } from '../../../src/services/device';
+import CameraView from './CameraView';
 import DayPicker from './DayPicker';
 import { createKeptFiles } from './keptFiles';
 import PdfView from './PdfView';
@@ -19,6 +20,7 @@ export function createBrowserDevice(phoneName: string): Device {
     places,
     PdfView,
     VideoView,
+    CameraView,
     DayPicker,
   };
 }

@@ -57,6 +57,8 @@ export function createKeptFiles(phoneName: string): KeptFiles {
       await (await folder()).delete(name);
     },
 
+    discardCapture: async ({ uri }) => URL.revokeObjectURL(uri),
+
     async discardAll() {
       [...uris.keys()].forEach(revoke);
       await caches.delete(phoneName);

@@ -1,10 +1,10 @@
 import type { Permissions } from '../../../src/services/device';
 import { places } from './places';
+import { closeStream } from './recordStream';
 
 async function tryCapture(constraints: MediaStreamConstraints): Promise<boolean> {
   try {
-    const stream = await navigator.mediaDevices.getUserMedia(constraints);
-    stream.getTracks().forEach(track => track.stop());
+    closeStream(await navigator.mediaDevices.getUserMedia(constraints));
     return true;
   } catch (error) {
     // Having no camera or microphone is not a refusal.

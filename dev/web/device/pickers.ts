@@ -1,22 +1,23 @@
 import { PDF } from '../../../domain/files';
 import type { PickedFile, Pickers } from '../../../src/services/device';
+import { readFormat } from '../../standIns/readFormat';
 
-const asPicked = (file: File): PickedFile => ({
+export const asPicked = (file: Blob): PickedFile => ({
   uri: URL.createObjectURL(file),
-  contentType: file.type,
+  contentType: file.type.replace(/;.*/, ''),
   bytes: file.size,
   durationSec: null,
 });
 
-function chooseFiles(accept: string, limit: number): Promise<PickedFile[]> {
+function chooseFiles(accept: string, multiple = false): Promise<File[]> {
   const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept, multiple: limit > 1, hidden: true });
+  Object.assign(input, { type: 'file', accept, multiple, hidden: true });
   document.body.append(input);
 
   return new Promise(resolve => {
     const finish = () => {
       input.remove();
-      resolve([...(input.files ?? [])].slice(0, limit).map(asPicked));
+      resolve([...(input.files ?? [])]);
     };
     input.addEventListener('change', finish);
     input.addEventListener('cancel', finish);
@@ -24,7 +25,13 @@ function chooseFiles(accept: string, limit: number): Promise<PickedFile[]> {
   });
 }
 
+const withLength = async (video: File): Promise<PickedFile> => ({
+  ...asPicked(video),
+  ...(await readFormat(new Uint8Array(await video.arrayBuffer()))),
+});
+
 export const pickers: Pickers = {
-  photos: limit => chooseFiles('image/*', limit),
-  pdf: () => chooseFiles(PDF, 1),
+  photos: async limit => (await chooseFiles('image/*', limit > 1)).map(asPicked),
+  video: async () => Promise.all((await chooseFiles('video/*')).map(withLength)),
+  pdf: async () => (await chooseFiles(PDF)).map(asPicked),
 };

@@ -4,7 +4,8 @@ import { chooseRole, createProfile } from '../services/accounts';
 import { linkToPaper } from '../services/attachments';
 import { countView } from '../services/listings/countView';
 import { decideListing } from '../services/listings/decideListing';
-import { submitListing } from '../services/listings/submitListing';
+import { deleteListing } from '../services/listings/deleteListing';
+import { relistListing, submitListing } from '../services/listings/submitListing';
 import { withdrawListing } from '../services/listings/withdrawListing';
 import { applyAsSeller, decideSeller } from '../services/sellers';
 import { requestCode, verifyCode } from '../services/signIn';
@@ -29,6 +30,8 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   linkToPaper,
   submitListing,
   withdrawListing,
+  relistListing,
+  deleteListing,
   countView,
   decideListing,
 };

@@ -49,6 +49,8 @@ export interface Collections {
   mediaOf(listingId: string): CollectionReference<Media>;
   papersOf(listingId: string): CollectionReference<Paper>;
   ownershipOf(listingId: string): DocumentReference<StoredOwnership>;
+  /** An empty document for each listing that was purged. */
+  retiredListings: CollectionReference;
   verifications: CollectionReference<Verification<Timestamp>>;
   auditLog: CollectionReference<AuditEntry<Timestamp>>;
   signInCodes: CollectionReference<SignInRecord>;
@@ -66,6 +68,7 @@ export function collectionsOf(db: Firestore): Collections {
     mediaOf: listingId => at(`listings/${listingId}/media`),
     papersOf: listingId => at(`listings/${listingId}/papers`),
     ownershipOf: listingId => at<StoredOwnership>(`listings/${listingId}/private`).doc('ownership'),
+    retiredListings: at('retiredListings'),
     verifications: at('verifications'),
     auditLog: at('auditLog'),
     signInCodes: at('signInCodes'),

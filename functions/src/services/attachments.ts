@@ -100,6 +100,29 @@ export async function attachFiles(
   return factsOf;
 }
 
+/**
+ * Drops the files at `paths` that `holder` has, and those that its user uploaded for it but never
+ * submitted. A draft can name any path, so the rest are left alone. Use it like `attachFiles`.
+ */
+export async function dropFiles(
+  context: Context,
+  transaction: Transaction,
+  { holder, uploaderId, paths }: { holder: string; uploaderId: string; paths: string[] },
+): Promise<void> {
+  const files = await Promise.all(
+    [...new Set(paths)].map(async storagePath => {
+      const attached = (await transaction.get(attachmentOf(context, storagePath))).data();
+      if (attached) return attached;
+      const loose = await askStore(context, store => store.inspect(storagePath));
+      return loose && { ...loose, storagePath, holder };
+    }),
+  );
+  for (const file of files) {
+    if (file?.holder !== holder || file.uploaderId !== uploaderId) continue;
+    transaction.set(attachmentOf(context, file.storagePath), { ...file, holder: null });
+  }
+}
+
 /** Never fails the edit that dropped them: what is left is tried again after the user's next one. */
 export async function removeDroppedFiles(context: Context, uploaderId: string): Promise<void> {
   const { docs } = await context.collections.attachments

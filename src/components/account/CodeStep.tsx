@@ -5,7 +5,7 @@ import { toAsciiDigits } from '../../../domain/digits';
 import { formatMobile } from '../../../domain/phone';
 import { CODE_LENGTH } from '../../../domain/signInCode';
 import { theme } from '../../constants/theme';
-import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { useSecondsUntil } from '../../hooks/useSeconds';
 import type { SentCode, SignIn } from '../../hooks/useSignIn';
 import { wordRefusal } from '../../i18n/wordRefusal';
 import TextField from '../form/TextField';

@@ -23,7 +23,7 @@ export default function SignOutRow(): ReactElement {
         <ConfirmSheet
           title={label}
           text={t('profile.unsentWork')}
-          action={{ label, look: 'danger', onPress: signOut }}
+          onConfirm={signOut}
           onClose={() => setAsking(false)}
         />
       )}

@@ -14,9 +14,10 @@ export default function FilesStep({ editor }: { editor: ListingEditor }): ReactE
   const { control } = editor.form;
   return (
     <>
-      <MediaSlab attachments={editor.attachments} />
+      <MediaSlab kind="photo" editor={editor} />
+      <MediaSlab kind="video" editor={editor} />
       <PapersSlab editor={editor} />
-      <Slab gap="lg" title={t('editor.ownership')} note={t('editor.privateNote')}>
+      <Slab gap="lg" title={t('listing.fields.ownership')} note={t('editor.privateNote')}>
         <FormText
           control={control}
           name="ownership.ownerName"

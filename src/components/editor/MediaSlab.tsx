@@ -1,28 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_PHOTOS } from '../../../domain/listing/submission';
-import type { FormAttachments } from '../../hooks/useAttachments';
+import type { MediaKind } from '../../../domain/listing/submission';
+import type { ListingEditor } from '../../hooks/useListingEditor';
+import { roomFor } from '../../services/attachments';
 import AttachmentRow from '../files/AttachmentRow';
+import PhotoGrid from '../files/PhotoGrid';
+import Field from '../form/Field';
 import ActionButton from '../kit/ActionButton';
+import Row from '../kit/Row';
 import Slab from '../kit/Slab';
 
-export default function MediaSlab({ attachments }: { attachments: FormAttachments }): ReactElement {
+interface Props {
+  kind: MediaKind;
+  editor: ListingEditor;
+}
+
+export default function MediaSlab({ kind, editor }: Props): ReactElement {
   const { t } = useTranslation();
-  const photos = attachments.all.filter(({ kind }) => kind === 'photo');
-  const room = MAX_PHOTOS - photos.length;
+  const navigation = useNavigation();
+  const { formId, all, preparing, addFromGallery } = editor.attachments;
+  const items = all.filter(attachment => attachment.kind === kind);
+  const isFull = roomFor(kind, all) <= 0;
+  const isLacking = kind === 'photo' && editor.isMending && editor.gaps.lacksPhoto;
   return (
-    <Slab title={t('editor.photos')} note={t('editor.photosNote')}>
-      {photos.map(photo => (
-        <AttachmentRow key={photo.id} attachment={photo} />
-      ))}
-      <ActionButton
-        look="quiet"
-        icon="images-outline"
-        label={t('editor.addPhotos')}
-        busy={attachments.preparing}
-        disabled={room <= 0}
-        onPress={() => attachments.add('photo', pickers => pickers.photos(room))}
-      />
+    <Slab title={t(`editor.${kind}s`)} note={t(`editor.${kind}sNote`)}>
+      {kind === 'photo' ? (
+        <PhotoGrid photos={items} />
+      ) : (
+        items.map(video => <AttachmentRow key={video.id} attachment={video} />)
+      )}
+      <Field error={isLacking ? t('problems.photoCount') : undefined}>
+        <Row wrap>
+          <ActionButton
+            fill
+            look="quiet"
+            icon={kind === 'photo' ? 'camera-outline' : 'videocam-outline'}
+            label={t(`editor.capture.${kind}`)}
+            disabled={isFull}
+            onPress={() => navigation.navigate('Camera', { formId, kind })}
+          />
+          <ActionButton
+            fill
+            look="quiet"
+            icon="images-outline"
+            label={t(`editor.pick.${kind}`)}
+            busy={preparing}
+            disabled={isFull}
+            onPress={() => addFromGallery(kind)}
+          />
+        </Row>
+      </Field>
     </Slab>
   );
 }

@@ -1,33 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_PAPERS, PAPER_KINDS } from '../../../domain/listing/submission';
-import { isOneOf } from '../../../domain/lists';
+import { PAPER_KINDS } from '../../../domain/listing/submission';
 import type { ListingEditor } from '../../hooks/useListingEditor';
 import { wordPaperChoice } from '../../i18n/wordPaperChoice';
+import { purposeOf, roomFor } from '../../services/attachments';
 import AddPaperRow from '../files/AddPaperRow';
 import AttachmentRow from '../files/AttachmentRow';
+import Field from '../form/Field';
 import Slab from '../kit/Slab';
 
 export default function PapersSlab({ editor }: { editor: ListingEditor }): ReactElement {
   const { t } = useTranslation();
-  const { all, add } = editor.attachments;
-  const papers = all.filter(({ kind }) => isOneOf(PAPER_KINDS, kind));
+  const { attachments, gaps, isMending } = editor;
+  const papers = attachments.all.filter(({ kind }) => purposeOf(kind) === 'paper');
   return (
-    <Slab title={t('editor.papers')} note={t('editor.privateNote')}>
+    <Slab title={t('listing.fields.papers')} note={t('editor.privateNote')}>
       {papers.map(paper => (
         <AttachmentRow key={paper.id} attachment={paper} />
       ))}
-      {editor.missingPapers.map(kinds => (
-        <AddPaperRow
-          key={kinds.join()}
-          needed
-          label={wordPaperChoice(t, kinds)}
-          kinds={kinds}
-          onAdd={add}
-        />
+      {gaps.papers.map(kinds => (
+        <Field key={kinds.join()} error={isMending ? t('problems.required') : undefined}>
+          <AddPaperRow
+            needed
+            label={wordPaperChoice(t, kinds)}
+            kinds={kinds}
+            attachments={attachments}
+          />
+        </Field>
       ))}
-      {papers.length < MAX_PAPERS && (
-        <AddPaperRow label={t('editor.addPaper')} kinds={PAPER_KINDS} onAdd={add} />
+      {roomFor('paper', papers) > 0 && (
+        <AddPaperRow label={t('editor.addPaper')} kinds={PAPER_KINDS} attachments={attachments} />
       )}
     </Slab>
   );

@@ -7,6 +7,7 @@ import FormChoices from '../form/FormChoices';
 import FormText from '../form/FormText';
 import Slab from '../kit/Slab';
 import LocalityField from './LocalityField';
+import PinField from './PinField';
 
 export default function PlaceStep({ editor }: { editor: ListingEditor }): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export default function PlaceStep({ editor }: { editor: ListingEditor }): ReactE
           maxLength={MAX_LENGTH.address}
           autoCapitalize="words"
         />
+        <PinField editor={editor} />
       </Slab>
     </>
   );

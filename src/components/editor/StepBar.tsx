@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { STEPS, type Step } from '../../hooks/useListingEditor';
+import { STEPS, type Step } from '../../services/listingGaps';
 import Column from '../kit/Column';
 import Row from '../kit/Row';
 import Tappable from '../kit/Tappable';

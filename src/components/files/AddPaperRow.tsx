@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FormAttachments, PickFiles } from '../../hooks/useAttachments';
+import type { FormAttachments } from '../../hooks/useAttachments';
 import type { AttachmentKind } from '../../services/attachments';
 import Choices from '../kit/Choices';
 import MenuRow from '../kit/MenuRow';
@@ -11,17 +12,16 @@ interface Props {
   /** With more than one, the user says which it is. */
   kinds: readonly AttachmentKind[];
   needed?: boolean;
-  onAdd: FormAttachments['add'];
+  attachments: FormAttachments;
 }
 
-export default function AddPaperRow({ label, kinds, needed, onAdd }: Props): ReactElement {
+export default function AddPaperRow({ label, kinds, needed, attachments }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formId, add, addFromGallery } = attachments;
   const [kind, setKind] = useState<AttachmentKind>();
+  // The sheet stays until a picker answers: iOS cannot present one over a sheet that is closing.
   const close = (): void => setKind(undefined);
-
-  // The sheet stays until the picker answers: iOS cannot present one over a sheet that is closing.
-  const addFrom = (pick: PickFiles): unknown =>
-    kind && onAdd(kind, pickers => pick(pickers).finally(close));
 
   return (
     <>
@@ -44,14 +44,22 @@ export default function AddPaperRow({ label, kinds, needed, onAdd }: Props): Rea
             />
           )}
           <MenuRow
+            icon="camera-outline"
+            label={t('camera.shutter.photo')}
+            onPress={() => {
+              close();
+              navigation.navigate('Camera', { formId, kind });
+            }}
+          />
+          <MenuRow
             icon="image-outline"
             label={t('files.fromGallery')}
-            onPress={() => addFrom(pickers => pickers.photos(1))}
+            onPress={() => addFromGallery(kind).then(close)}
           />
           <MenuRow
             icon="document-outline"
             label={t('files.fromPdf')}
-            onPress={() => addFrom(pickers => pickers.pdf())}
+            onPress={() => add(kind, pickers => pickers.pdf()).then(close)}
           />
         </Sheet>
       )}

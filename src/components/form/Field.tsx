@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import Column from '../kit/Column';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import { RevealContext } from '../../contexts/RevealContext';
 import Words from '../kit/Words';
 
 export interface FieldProps {
   label?: string;
   hint?: string;
-  /** Takes the hint's place. */
+  /** Takes the hint's place, and brings the field into sight. */
   error?: string;
 }
 
@@ -16,19 +18,31 @@ export default function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const reveal = use(RevealContext);
+  const view = useRef<View>(null);
+  const isWrong = !!error;
+
+  useEffect(() => {
+    if (isWrong && view.current) reveal(view.current);
+  }, [isWrong, reveal]);
+
   return (
-    <Column gap="xs">
+    <View ref={view} collapsable={false} style={styles.field}>
       {!!label && <Words type="smallStrong">{label}</Words>}
       {children}
       {!!(error ?? hint) && (
         <Words
           type="small"
-          color={error ? 'red' : 'muted'}
-          role={error ? 'alert' : undefined}
+          color={isWrong ? 'red' : 'muted'}
+          role={isWrong ? 'alert' : undefined}
           aria-live="polite">
           {error ?? hint}
         </Words>
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: theme.space.xs },
+});

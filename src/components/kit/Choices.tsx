@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Chip from './Chip';
+import type { ChoiceProps } from './choiceProps';
 import Row from './Row';
 
-export interface ChoicesProps<Value> {
-  label: string;
-  values: readonly Value[];
-  labelOf: (value: Value) => string;
-  /** One value makes radio buttons, and a list makes checkboxes. */
-  chosen: Value | readonly Value[] | null | undefined;
-  onChoose: (value: Value) => void;
+/** One chosen value makes radio buttons, and a list makes checkboxes. */
+export interface ChoicesProps<Value> extends ChoiceProps<
+  Value,
+  Value | readonly Value[] | null | undefined
+> {
   /** Stretches the chips to fill each line, as segments. */
   segmented?: boolean;
 }

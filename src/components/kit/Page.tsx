@@ -17,9 +17,18 @@ interface Props {
   action?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Replaces leaving the screen. */
+  onBack?: () => void;
 }
 
-export default function Page({ title, children, isTab, action, footer }: Props): ReactElement {
+export default function Page({
+  title,
+  children,
+  isTab,
+  action,
+  footer,
+  onBack,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -33,7 +42,7 @@ export default function Page({ title, children, isTab, action, footer }: Props):
             <RoundButton
               icon="chevron-back"
               label={t('common.back')}
-              onPress={() => navigation.goBack()}
+              onPress={() => (onBack ?? navigation.goBack)()}
             />
           )}
         </View>

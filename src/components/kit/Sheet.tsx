@@ -1,11 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
 import RoundButton from './RoundButton';
 import Row from './Row';
 import Words from './Words';
+
+const RISING: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ translateY: 80 }] } },
+  animationDuration: 160,
+  animationTimingFunction: 'ease-out',
+};
 
 interface Props {
   title: string;
@@ -21,18 +28,20 @@ interface Props {
 export default function Sheet({ title, onClose, children, footer, tall }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
   const clearOfBars = { marginTop: top + theme.space.xl, paddingBottom: bottom };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS drops a modal that is presented while another is still fading out.
+      animationType="none"
       aria-label={title}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, tall && styles.tall, clearOfBars]}>
+        <Animated.View style={[styles.sheet, tall && styles.tall, clearOfBars, !isStill && RISING]}>
           <View style={styles.handle} />
           <Row style={styles.head}>
             <Words type="section" role="heading" centered style={styles.title}>
@@ -44,7 +53,7 @@ export default function Sheet({ title, onClose, children, footer, tall }: Props)
             {children}
           </ScrollView>
           {footer && <Row style={styles.footer}>{footer}</Row>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );

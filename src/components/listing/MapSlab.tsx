@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking } from 'react-native';
 import type { Listing } from '../../../domain/listing/listing';
 import { localityLabel } from '../../../domain/localities/localities';
-import { theme } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToast } from '../../hooks/useToast';
 import ActionButton from '../kit/ActionButton';
 import Slab from '../kit/Slab';
-import Neighbourhood from './Neighbourhood';
+import MapStrip from './MapStrip';
 
 interface Props {
   listing: Pick<Listing, 'lat' | 'lng' | 'pin' | 'locality'>;
@@ -18,7 +17,7 @@ interface Props {
 export default function MapSlab({ listing }: Props): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const { MapView = Neighbourhood, places } = useServices().device;
+  const { places } = useServices().device;
   const locality = localityLabel(listing.locality, useLanguage());
   const open = (): unknown =>
     Linking.openURL(places.linkTo(listing)).catch(() => toast.warning(t('listing.noMapsApp')));
@@ -26,20 +25,8 @@ export default function MapSlab({ listing }: Props): ReactElement {
     <Slab
       title={t('listing.location')}
       note={listing.pin ? t('listing.exactPin') : t('listing.approximatePin', { locality })}>
-      <View aria-hidden style={styles.map}>
-        <MapView point={listing} approximate={!listing.pin} />
-      </View>
+      <MapStrip point={listing} approximate={!listing.pin} />
       <ActionButton look="quiet" icon="map-outline" label={t('listing.openMaps')} onPress={open} />
     </Slab>
   );
 }
-
-const styles = StyleSheet.create({
-  map: {
-    aspectRatio: 16 / 9,
-    overflow: 'hidden',
-    borderRadius: theme.radius.tile,
-    backgroundColor: theme.colors.tile,
-    pointerEvents: 'none',
-  },
-});

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MODES } from '../../../domain/listing/details';
 import { theme } from '../../constants/theme';
 import { useProfile } from '../../contexts/ProfileContext';
+import { useFilters } from '../../hooks/useFilters';
 import Avatar from '../kit/Avatar';
 import Column from '../kit/Column';
+import DarkSwitch from '../kit/DarkSwitch';
 import Icon from '../kit/Icon';
 import RoundButton from '../kit/RoundButton';
 import Row from '../kit/Row';
@@ -12,7 +15,6 @@ import Tappable from '../kit/Tappable';
 import Words from '../kit/Words';
 import AppliedChips from './AppliedChips';
 import FilterSheet from './FilterSheet';
-import ModeSwitch from './ModeSwitch';
 import QuickChips from './QuickChips';
 import ResultsBar from './ResultsBar';
 import SearchSheet from './SearchSheet';
@@ -21,6 +23,7 @@ import SearchSheet from './SearchSheet';
 export default function SearchHeader(): ReactElement {
   const { t } = useTranslation();
   const { name } = useProfile();
+  const [filters, change] = useFilters();
   const [sheet, setSheet] = useState<'search' | 'filters'>();
   const close = (): void => setSheet(undefined);
   return (
@@ -52,7 +55,13 @@ export default function SearchHeader(): ReactElement {
             onPress={() => setSheet('filters')}
           />
         </Row>
-        <ModeSwitch />
+        <DarkSwitch
+          label={t('search.modeLabel')}
+          values={MODES}
+          labelOf={mode => t(`search.modes.${mode}`)}
+          chosen={filters.mode}
+          onChoose={mode => change({ mode })}
+        />
       </Column>
       <QuickChips />
       <AppliedChips />

@@ -21,7 +21,8 @@ export default function ApplicationForm({
   earlier: SellerApplication | null;
 }): ReactElement {
   const { t } = useTranslation();
-  const { form, slots, add, papersProblem, submit, sending, error } = useSellerApplication(earlier);
+  const { form, slots, attachments, papersProblem, submit, sending, error } =
+    useSellerApplication(earlier);
   const { control } = form;
   const { sellerKind, idKind } = form.watch();
 
@@ -86,7 +87,7 @@ export default function ApplicationForm({
                 needed
                 label={t(`files.kinds.${kind}`)}
                 kinds={[kind]}
-                onAdd={add}
+                attachments={attachments}
               />
             ),
           )}

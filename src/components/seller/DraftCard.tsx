@@ -6,11 +6,17 @@ import type { DraftSummary } from '../../hooks/useHoldings';
 import { useLanguage } from '../../hooks/useLanguage';
 import ActionButton from '../kit/ActionButton';
 import Column from '../kit/Column';
+import Row from '../kit/Row';
 import Slab from '../kit/Slab';
 import Words from '../kit/Words';
 import StatusPill from '../listing/StatusPill';
 
-export default function DraftCard({ draft }: { draft: DraftSummary }): ReactElement {
+interface Props {
+  draft: DraftSummary;
+  onDelete: () => void;
+}
+
+export default function DraftCard({ draft, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const lang = useLanguage();
   const navigation = useNavigation();
@@ -25,11 +31,15 @@ export default function DraftCard({ draft }: { draft: DraftSummary }): ReactElem
           </Words>
         )}
       </Column>
-      <ActionButton
-        look="quiet"
-        label={t('dashboard.resume')}
-        onPress={() => navigation.navigate('ListingEditor', { listingId: draft.id })}
-      />
+      <Row>
+        <ActionButton look="quiet" label={t('common.delete')} onPress={onDelete} />
+        <ActionButton
+          fill
+          look="quiet"
+          label={t('dashboard.resume')}
+          onPress={() => navigation.navigate('ListingEditor', { listingId: draft.id })}
+        />
+      </Row>
     </Slab>
   );
 }

@@ -4,17 +4,28 @@ import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../../domain/listing/listing';
 import { describeRejection } from '../../../domain/wording/rejection';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { discardDraft } from '../../store/effects/drafts';
 import ActionButton from '../kit/ActionButton';
 import Notice from '../kit/Notice';
+import Row from '../kit/Row';
 import Slab from '../kit/Slab';
 import ListingRow from '../listing/ListingRow';
 import StatusPill from '../listing/StatusPill';
+import Interest from './Interest';
 
-export default function HoldingCard({ listing }: { listing: Listing }): ReactElement {
+interface Props {
+  listing: Listing;
+  onMore: () => void;
+}
+
+export default function HoldingCard({ listing, onMore }: Props): ReactElement {
   const { t } = useTranslation();
   const lang = useLanguage();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { id: listingId, status, rejection } = listing;
+  const hasUnsentEdit = useAppSelector(state => !!state.drafts[listingId]?.unsaved);
   return (
     <Slab testID="holding">
       <ListingRow listing={listing} onPress={() => navigation.navigate('Listing', { listingId })}>
@@ -23,11 +34,32 @@ export default function HoldingCard({ listing }: { listing: Listing }): ReactEle
       {status === 'rejected' && rejection && (
         <Notice tone="bad" text={describeRejection(rejection, lang)} />
       )}
-      <ActionButton
-        look="quiet"
-        label={t('common.edit')}
-        onPress={() => navigation.navigate('ListingEditor', { listingId })}
-      />
+      {hasUnsentEdit && (
+        <Notice tone="info" text={t('dashboard.unsentEdit')}>
+          <ActionButton
+            look="link"
+            label={t('dashboard.discardEdit')}
+            onPress={() => dispatch(discardDraft(listingId))}
+          />
+        </Notice>
+      )}
+      {!!listing.publishedAt && <Interest listing={listing} />}
+      <Row>
+        <ActionButton
+          fill
+          look="quiet"
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('ListingEditor', { listingId })}
+        />
+        <ActionButton
+          fill
+          look="quiet"
+          icon="ellipsis-horizontal"
+          label={t('common.more')}
+          onPress={onMore}
+        />
+      </Row>
     </Slab>
   );
 }

@@ -32,6 +32,10 @@ export const common = inEveryLanguage({
     previousPicture: 'Previous picture',
     clear: 'Clear',
     savedAgo: 'Saved {{when}}.',
+    all: 'All',
+    more: 'More',
+    delete: 'Delete',
+    openSettings: 'Open Settings',
   },
   hi: {
     back: 'पीछे',
@@ -64,6 +68,10 @@ export const common = inEveryLanguage({
     previousPicture: 'पिछली तस्वीर',
     clear: 'साफ़ करें',
     savedAgo: '{{when}} सहेजा गया।',
+    all: 'सभी',
+    more: 'और',
+    delete: 'मिटाएँ',
+    openSettings: 'सेटिंग खोलें',
   },
   te: {
     back: 'వెనుకకు',
@@ -96,5 +104,9 @@ export const common = inEveryLanguage({
     previousPicture: 'మునుపటి చిత్రం',
     clear: 'తీసేయండి',
     savedAgo: '{{when}} సేవ్ చేసినది.',
+    all: 'అన్నీ',
+    more: 'మరిన్ని',
+    delete: 'తొలగించండి',
+    openSettings: 'సెట్టింగ్స్ తెరవండి',
   },
 });

@@ -29,6 +29,11 @@ export const files = inEveryLanguage({
     },
     unfinished: 'Some files have not been uploaded yet.',
     open: 'Open {{name}}',
+    photoNumber: 'Photo {{number}}',
+    cover: 'Cover',
+    makeCover: 'Make it the cover',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
   },
   hi: {
     kinds: {
@@ -58,6 +63,11 @@ export const files = inEveryLanguage({
     },
     unfinished: 'कुछ फ़ाइलें अभी अपलोड नहीं हुई हैं।',
     open: '{{name}} खोलें',
+    photoNumber: 'फ़ोटो {{number}}',
+    cover: 'कवर',
+    makeCover: 'कवर बनाएँ',
+    moveEarlier: 'पहले रखें',
+    moveLater: 'बाद में रखें',
   },
   te: {
     kinds: {
@@ -87,5 +97,10 @@ export const files = inEveryLanguage({
     },
     unfinished: 'కొన్ని ఫైళ్లు ఇంకా అప్‌లోడ్ కాలేదు.',
     open: '{{name}} తెరవండి',
+    photoNumber: 'ఫోటో {{number}}',
+    cover: 'కవర్',
+    makeCover: 'కవర్‌గా పెట్టండి',
+    moveEarlier: 'ముందుకు జరపండి',
+    moveLater: 'వెనక్కి జరపండి',
   },
 });

@@ -29,6 +29,7 @@ export const refusals = inEveryLanguage({
     waitMinutes_other: 'Wait {{count}} minutes.',
     shortlistFull: 'Your shortlist holds 100 homes. Remove one to add another.',
     noLocation: 'Your location is not available. Type the place instead.',
+    cameraFailed: 'The camera is not working.',
   },
   hi: {
     unreachable: 'पक्का से संपर्क नहीं हो सका। इंटरनेट जाँचकर फिर कोशिश करें।',
@@ -57,6 +58,7 @@ export const refusals = inEveryLanguage({
     waitMinutes_other: '{{count}} मिनट रुकें।',
     shortlistFull: 'आपकी शॉर्टलिस्ट में 100 घर हैं। नया जोड़ने के लिए एक हटाएँ।',
     noLocation: 'आपकी लोकेशन नहीं मिली। जगह खुद लिखें।',
+    cameraFailed: 'कैमरा काम नहीं कर रहा।',
   },
   te: {
     unreachable: 'పక్కాకు కనెక్ట్ కాలేకపోయాం. ఇంటర్నెట్ చూసి మళ్లీ ప్రయత్నించండి.',
@@ -85,5 +87,6 @@ export const refusals = inEveryLanguage({
     waitMinutes_other: '{{count}} నిమిషాలు ఆగండి.',
     shortlistFull: 'మీ షార్ట్‌లిస్ట్‌లో 100 ఇళ్లు ఉన్నాయి. మరొకటి చేర్చడానికి ఒకటి తీసేయండి.',
     noLocation: 'మీ లొకేషన్ అందుబాటులో లేదు. ప్రదేశాన్ని టైప్ చేయండి.',
+    cameraFailed: 'కెమెరా పనిచేయడం లేదు.',
   },
 });

@@ -4,7 +4,7 @@ import ActionButton from '../../components/kit/ActionButton';
 import Signpost from '../../components/kit/Signpost';
 import Waiting from '../../components/kit/Waiting';
 import { useOnline } from '../../hooks/useOnline';
-import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { useSecondsUntil } from '../../hooks/useSeconds';
 import { useAppDispatch } from '../../hooks/useStore';
 import { DEADLINE } from '../../services/deadline';
 import { endSession } from '../../store/effects/session';

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Chip from '../../components/kit/Chip';
+import ChipTabs from '../../components/kit/ChipTabs';
 import Page from '../../components/kit/Page';
-import Strip from '../../components/kit/Strip';
 import ListingQueue from '../../components/review/ListingQueue';
 import SellerQueue from '../../components/review/SellerQueue';
 import { theme } from '../../constants/theme';
@@ -17,19 +16,14 @@ export default function ReviewQueueScreen(): ReactElement {
   const Queue = QUEUES[open];
   return (
     <Page title={t('review.title')}>
-      <View role="radiogroup" aria-label={t('review.title')} style={styles.queues}>
-        <Strip>
-          {(Object.keys(QUEUES) as QueueName[]).map(name => (
-            <Chip
-              key={name}
-              role="radio"
-              ground="slab"
-              label={t(`review.queues.${name}`)}
-              selected={name === open}
-              onPress={() => setOpen(name)}
-            />
-          ))}
-        </Strip>
+      <View style={styles.queues}>
+        <ChipTabs
+          label={t('review.title')}
+          values={Object.keys(QUEUES) as QueueName[]}
+          labelOf={name => t(`review.queues.${name}`)}
+          chosen={open}
+          onChoose={setOpen}
+        />
       </View>
       <Queue />
     </Page>
@@ -37,5 +31,5 @@ export default function ReviewQueueScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  queues: { paddingTop: theme.space.md },
+  queues: { paddingTop: theme.space.md, paddingHorizontal: theme.space.lg },
 });

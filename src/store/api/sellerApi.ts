@@ -8,7 +8,8 @@ import { calling, reading, watching } from './endpointKinds';
 export const {
   useSellerListingsQuery,
   useDossierQuery,
-  useLazyDossierQuery,
+  useRelistListingMutation,
+  useDeleteListingMutation,
   useSubmitListingMutation,
   useWithdrawListingMutation,
 } = api.injectEndpoints({
@@ -25,6 +26,11 @@ export const {
     }),
     submitListing: build.mutation({
       queryFn: calling('submitListing'),
+      invalidatesTags: ['Listings'],
+    }),
+    relistListing: build.mutation({ queryFn: calling('relistListing') }),
+    deleteListing: build.mutation({
+      queryFn: calling('deleteListing'),
       invalidatesTags: ['Listings'],
     }),
     withdrawListing: build.mutation({

@@ -1,7 +1,9 @@
 import { Refusal } from '../../../domain/refusal';
 import {
+  checkRoom,
   keepForUpload,
   partsOf,
+  purposeOf,
   type Attachment,
   type AttachmentKind,
 } from '../../services/attachments';
@@ -17,11 +19,12 @@ export const attachmentsOf = ({ attachments }: RootState, formId: string): Attac
 /** Queues each file that can be used. If any cannot, it rejects after adding the others. */
 export const attach =
   (formId: string, kind: AttachmentKind, picked: PickedFile[]): AppThunk<Promise<void>> =>
-  async (dispatch, _, { device, firebase }) => {
+  async (dispatch, getState, { device, firebase }) => {
     let refusal: Refusal | undefined;
     // One at a time: thirty decoded photos would not fit in a small phone's memory.
     for (const file of picked) {
       try {
+        checkRoom(purposeOf(kind), attachmentsOf(getState(), formId));
         const kept = await keepForUpload(device.files, file, kind);
         const id = newId(firebase);
         dispatch(

@@ -1,41 +1,56 @@
+import type { SellerListing } from '../../../domain/listing/listing';
+import { SECOND } from '../../../domain/time';
 import { newId } from '../../services/documents';
+import { storeDraft } from '../../services/drafts';
 import { BLANK_FORM, toAttachments, toFormValues } from '../../services/listingForm';
 import type { Dossier } from '../../services/listings';
+import type { RootState } from '../rootReducer';
 import { attachmentsAdded } from '../slices/attachmentsSlice';
-import { draftClosed, draftOpened } from '../slices/draftsSlice';
-import type { AppThunk } from '../storeTypes';
+import { draftClosed, draftOpened, draftStored, type Draft } from '../slices/draftsSlice';
+import type { AppThunk, Listen } from '../storeTypes';
 import { attachmentsOf, detach, release } from './attachments';
 
-/** Gives the new listing's id. */
+const SAVE_AFTER = SECOND;
+const SAVE_AGAIN_AFTER = 20 * SECOND;
+
+/** Starts a listing, blank or with the details of another, and gives its id. */
 export const startDraft =
-  (): AppThunk<string> =>
+  (like?: SellerListing): AppThunk<string> =>
   (dispatch, _, { firebase }) => {
     const listingId = newId(firebase);
-    dispatch(draftOpened({ listingId, values: BLANK_FORM, isEdit: false }));
+    const values = like ? toFormValues(like, BLANK_FORM.ownership) : BLANK_FORM;
+    dispatch(
+      draftOpened({ listingId, values, submitted: null, stored: null, unsaved: like ? 1 : 0 }),
+    );
     return listingId;
   };
 
 export const openStoredListing =
-  (dossier: Dossier): AppThunk =>
+  ({ listing, ownership, media, papers }: Dossier): AppThunk =>
   dispatch => {
-    const { listing, ownership } = dossier;
-    const values = toFormValues(listing, ownership);
-    dispatch(attachmentsAdded(toAttachments(listing.id, dossier)));
-    dispatch(draftOpened({ listingId: listing.id, values, isEdit: listing.status !== 'draft' }));
+    const { id: listingId, updatedAt } = listing;
+    const parts = [
+      ...media.map(({ id }) => `media/${id}`),
+      ...papers.map(({ id }) => `papers/${id}`),
+    ];
+    const origin =
+      listing.status === 'draft'
+        ? { submitted: null, stored: { updatedAt, parts } }
+        : { submitted: { details: listing, ownership, media, papers }, stored: null };
+    dispatch(
+      attachmentsAdded(toAttachments(listingId, { media, papers, sealed: !!origin.submitted })),
+    );
+    dispatch(
+      draftOpened({ ...origin, listingId, values: toFormValues(listing, ownership), unsaved: 0 }),
+    );
   };
 
-/** Forgets a draft of which the server holds everything. */
+/** Forgets the phone's copy of a draft, and leaves its uploads to the server. */
 export const closeDraft =
   (listingId: string): AppThunk =>
   (dispatch, getState) => {
     dispatch(draftClosed(listingId));
     void dispatch(release(attachmentsOf(getState(), listingId)));
-  };
-
-export const closeIfUntouched =
-  (listingId: string): AppThunk =>
-  (dispatch, getState) => {
-    if (getState().drafts[listingId]?.changes === 0) dispatch(closeDraft(listingId));
   };
 
 export const discardDraft =
@@ -44,3 +59,51 @@ export const discardDraft =
     dispatch(draftClosed(listingId));
     void dispatch(detach(attachmentsOf(getState(), listingId)));
   };
+
+export const closeIfUntouched =
+  (listingId: string): AppThunk =>
+  (dispatch, getState) => {
+    const draft = getState().drafts[listingId];
+    if (draft?.unsaved === 0 && !draft.stored) dispatch(closeDraft(listingId));
+  };
+
+/** Lets go of saved drafts that another phone has since changed, submitted or deleted. */
+export const closeOutdatedDrafts =
+  (listings: SellerListing[]): AppThunk =>
+  (dispatch, getState) => {
+    for (const { listingId, stored, unsaved } of Object.values(getState().drafts)) {
+      const isUploaded = attachmentsOf(getState(), listingId).every(
+        file => file.uploadState === 'done',
+      );
+      const updatedAt = listings.find(({ id }) => id === listingId)?.updatedAt ?? Infinity;
+      if (stored && !unsaved && isUploaded && updatedAt > stored.updatedAt)
+        dispatch(closeDraft(listingId));
+    }
+  };
+
+const draftsToSave = ({ drafts, phone }: RootState): Draft[] =>
+  phone.online ? Object.values(drafts).filter(draft => draft.unsaved && !draft.submitted) : [];
+
+/** Copies new listings' drafts to Firestore, so that they outlive the phone. */
+export function saveDrafts(listen: Listen): void {
+  listen({
+    predicate: (_, state) => draftsToSave(state).length > 0,
+    async effect(_, { dispatch, getState, extra, delay, subscribe, unsubscribe }) {
+      const save = async (draft: Draft): Promise<void> => {
+        const { listingId, unsaved } = draft;
+        const sellerId = getState().session.userId ?? '';
+        const content = { ...draft, sellerId, attachments: attachmentsOf(getState(), listingId) };
+        const stored = await storeDraft(extra.firebase, content, draft.stored);
+        dispatch(draftStored({ listingId, stored, unsaved }));
+      };
+
+      unsubscribe();
+      while (draftsToSave(getState()).length > 0) {
+        await delay(SAVE_AFTER);
+        const outcomes = await Promise.allSettled(draftsToSave(getState()).map(save));
+        if (outcomes.some(({ status }) => status === 'rejected')) await delay(SAVE_AGAIN_AFTER);
+      }
+      subscribe();
+    },
+  });
+}

@@ -60,7 +60,8 @@ export const followSession =
   };
 
 export const hasUnsentWork = ({ drafts, attachments }: RootState): boolean =>
-  Object.keys(drafts).length > 0 || attachments.length > 0;
+  Object.values(drafts).some(draft => draft.unsaved > 0) ||
+  attachments.some(({ formId, uploadState }) => !drafts[formId] || uploadState !== 'done');
 
 export const endSession =
   (): AppThunk<Promise<void>> =>

@@ -4,11 +4,12 @@ import { purposeOf, type Attachment } from '../../services/attachments';
 import { uploadFile } from '../../services/uploadFile';
 import type { MediaStore } from '../../services/vendors';
 import type { RootState } from '../rootReducer';
-import { partStored, uploadStateChanged } from '../slices/attachmentsSlice';
+import { partStored, uploadFinished, uploadStateChanged } from '../slices/attachmentsSlice';
 import { uploadProgressed } from '../slices/progressSlice';
 import type { AppThunk, Listen } from '../storeTypes';
 
-export const PARALLEL_UPLOADS = 4;
+/** As many requests as Android sends to one host at a time. */
+export const PARALLEL_UPLOADS = 5;
 /** The pause before each try. After the last, the upload fails and waits for Retry. */
 export const PAUSES = [0, 1 * SECOND, 4 * SECOND];
 
@@ -45,19 +46,20 @@ export function runUploadQueue(listen: Listen): void {
     predicate: (_, state) => !!nextInLine(state),
     async effect(_, { dispatch, getState, extra, fork, condition }) {
       const store = extra.vendors.mediaStore;
-      const id = nextInLine(getState())?.id;
-      if (!store || !id) return;
-      dispatch(uploadStateChanged({ id, state: 'uploading' }));
+      const attachment = nextInLine(getState());
+      if (!store || !attachment) return;
+      const { id } = attachment;
 
       const sending = fork(async ({ delay, signal }) => {
         await extra.firebase.auth.authStateReady();
         for (const pause of PAUSES) {
           await delay(pause);
           const [attempt] = await Promise.allSettled([dispatch(sendParts(store, id, signal))]);
-          if (attempt.status === 'fulfilled') return 'done' as const;
+          if (attempt.status === 'fulfilled') return true;
         }
-        return 'failed' as const;
+        return false;
       });
+      dispatch(uploadStateChanged({ id, state: 'uploading' }));
       // Rejects when this effect ends first, and then there is nothing left to cancel.
       condition((__, state) => !state.phone.online || !find(state, id)).then(
         sending.cancel,
@@ -65,7 +67,11 @@ export function runUploadQueue(listen: Listen): void {
       );
 
       const result = await sending.result;
-      dispatch(uploadStateChanged({ id, state: result.status === 'ok' ? result.value : 'local' }));
+      if (result.status === 'ok' && result.value) dispatch(uploadFinished(attachment));
+      else
+        dispatch(
+          uploadStateChanged({ id, state: result.status === 'cancelled' ? 'local' : 'failed' }),
+        );
     },
   });
 }

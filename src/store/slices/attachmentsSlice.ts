@@ -11,7 +11,18 @@ export const attachmentsSlice = createSlice({
     attachmentsAdded: (all, { payload }: PayloadAction<Attachment[]>) => [...all, ...payload],
     attachmentsDropped: (all, { payload }: PayloadAction<Attachment[]>) =>
       all.filter(({ id }) => !payload.some(dropped => dropped.id === id)),
-    uploadStateChanged(all, { payload }: PayloadAction<{ id: string; state: UploadState }>) {
+    attachmentsReordered: (all, { payload }: PayloadAction<Attachment[]>) => [
+      ...all.filter(({ id }) => !payload.some(moved => moved.id === id)),
+      ...payload.flatMap(moved => all.filter(({ id }) => id === moved.id)),
+    ],
+    uploadFinished(all, { payload }: PayloadAction<Attachment>) {
+      const attachment = all.find(({ id }) => id === payload.id);
+      if (attachment) attachment.uploadState = 'done';
+    },
+    uploadStateChanged(
+      all,
+      { payload }: PayloadAction<{ id: string; state: Exclude<UploadState, 'done'> }>,
+    ) {
       const attachment = all.find(({ id }) => id === payload.id);
       if (attachment) attachment.uploadState = payload.state;
     },
@@ -31,5 +42,11 @@ export const attachmentsSlice = createSlice({
     }),
 });
 
-export const { attachmentsAdded, attachmentsDropped, uploadStateChanged, partStored } =
-  attachmentsSlice.actions;
+export const {
+  attachmentsAdded,
+  attachmentsDropped,
+  attachmentsReordered,
+  uploadFinished,
+  uploadStateChanged,
+  partStored,
+} = attachmentsSlice.actions;

@@ -46,6 +46,17 @@ export function writeParts(
   transaction.set(collections.ownershipOf(listingId), after.ownership);
 }
 
+export function deleteParts(
+  { collections }: Context,
+  transaction: Transaction,
+  listingId: string,
+  { media, papers }: ListingParts,
+): void {
+  media.forEach(({ id }) => transaction.delete(collections.mediaOf(listingId).doc(id)));
+  papers.forEach(({ id }) => transaction.delete(collections.papersOf(listingId).doc(id)));
+  transaction.delete(collections.ownershipOf(listingId));
+}
+
 /** Papers have no order of their own, so submissions are compared in this one. */
 export const withSortedPapers = (submission: Submission): Submission => ({
   ...submission,

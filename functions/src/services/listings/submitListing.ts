@@ -9,6 +9,7 @@ import { alreadyHolds } from '../../helpers/alreadyHolds';
 import { timestampNow, type Context } from '../../helpers/context';
 import type { Member } from '../accounts';
 import { attachFiles, removeDroppedFiles } from '../attachments';
+import { wasDeleted } from './deleteListing';
 import { fileUses, readParts, submissionOf, withSortedPapers, writeParts } from './listingParts';
 
 const NEVER_SUBMITTED = {
@@ -17,6 +18,7 @@ const NEVER_SUBMITTED = {
   dailyViews: {},
   enquiryCount: 0,
   publishedAt: null,
+  deletedAt: null,
 };
 
 const nextRevision = ({ revision }: { revision: number }, submittedAt: Timestamp) =>
@@ -45,6 +47,7 @@ export async function submitListing(
   const { status } = await context.db.runTransaction(async transaction => {
     const stored = (await transaction.get(ref)).data();
     if (stored && stored.sellerId !== sellerId) throw new Refusal('forbidden');
+    if (await wasDeleted(context, transaction, listingId, stored)) throw new Refusal('notFound');
     const parts = await readParts(context, transaction, listingId);
     const earlier = stored?.status === 'draft' ? undefined : stored;
 
@@ -95,4 +98,19 @@ export async function submitListing(
 
   await removeDroppedFiles(context, sellerId);
   return { status: status === 'live' ? 'live' : 'pending' };
+}
+
+/** Submits a listing again, just as it was. */
+export async function relistListing(
+  context: Context,
+  seller: Member,
+  { listingId }: CallInput<'relistListing'>,
+): Promise<void> {
+  const submission = await context.db.runTransaction(async transaction => {
+    const listing = (await transaction.get(context.collections.listings.doc(listingId))).data();
+    if (listing?.sellerId !== seller.id || listing.status === 'draft') return undefined;
+    return submissionOf(listing, await readParts(context, transaction, listingId));
+  });
+  if (!submission) throw new Refusal('notFound');
+  await submitListing(context, seller, { listingId, ...submission });
 }

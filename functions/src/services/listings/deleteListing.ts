@@ -1,0 +1,62 @@
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
+import type { CallInput } from '../../../../domain/calls/contract';
+import type { SellerListing } from '../../../../domain/listing/listing';
+import { Refusal } from '../../../../domain/refusal';
+import { timestampNow, type Context } from '../../helpers/context';
+import type { Member } from '../accounts';
+import { dropFiles, removeDroppedFiles } from '../attachments';
+import { deleteParts, readParts } from './listingParts';
+
+/** An id is never used again, or a new listing would inherit the old one's threads and reports. */
+export async function wasDeleted(
+  { collections }: Context,
+  transaction: Transaction,
+  listingId: string,
+  stored: SellerListing<Timestamp> | undefined,
+): Promise<boolean> {
+  if (stored && stored.status !== 'draft') return stored.deletedAt !== null;
+  return (await transaction.get(collections.retiredListings.doc(listingId))).exists;
+}
+
+/** Removes a listing with its parts and their files. */
+export async function purgeListing(context: Context, listingId: string): Promise<void> {
+  const { listings, retiredListings } = context.collections;
+  const ref = listings.doc(listingId);
+  const sellerId = await context.db.runTransaction(async transaction => {
+    const listing = (await transaction.get(ref)).data();
+    if (!listing) return undefined;
+    const parts = await readParts(context, transaction, listingId);
+    const paths = [
+      ...parts.media.flatMap(item => [item.storagePath, item.thumbPath ?? []].flat()),
+      ...parts.papers.map(paper => paper.storagePath),
+    ];
+    await dropFiles(context, transaction, {
+      holder: ref.path,
+      uploaderId: listing.sellerId,
+      paths,
+    });
+    deleteParts(context, transaction, listingId, parts);
+    transaction.delete(ref);
+    if (listing.status !== 'draft') transaction.set(retiredListings.doc(listingId), {});
+    return listing.sellerId;
+  });
+  if (sellerId) await removeDroppedFiles(context, sellerId);
+}
+
+export async function deleteListing(
+  context: Context,
+  seller: Member,
+  { listingId }: CallInput<'deleteListing'>,
+): Promise<void> {
+  const ref = context.collections.listings.doc(listingId);
+  const listing = (await ref.get()).data();
+  if (!listing) return;
+  if (listing.sellerId !== seller.id) throw new Refusal('forbidden');
+  if (listing.status !== 'draft') {
+    await ref.update({
+      status: 'withdrawn',
+      deletedAt: listing.deletedAt ?? timestampNow(context),
+    });
+  }
+  await purgeListing(context, listingId);
+}

@@ -1,0 +1,73 @@
+import { inEveryLanguage } from '../../../domain/language';
+
+export const camera = inEveryLanguage({
+  en: {
+    title: 'Camera',
+    kept: {
+      photo: 'Photos: {{kept}}',
+      video: 'Videos: {{kept}}',
+    },
+    shutter: {
+      photo: 'Take a photo',
+      video: 'Start recording',
+      stop: 'Stop recording',
+    },
+    flip: 'Flip the camera',
+    flashOn: 'Turn the flash on',
+    flashOff: 'Turn the flash off',
+    keep: 'Keep',
+    retake: 'Retake',
+    finishSoon: 'Finish within {{seconds}} s, or the video cannot be used.',
+    pastLimit: 'This is past 3 minutes. Stop and record a shorter one.',
+    silent: 'The microphone is not allowed, so videos have no sound.',
+    denied: 'The camera is not allowed.',
+    galleryWorks: 'You can still choose from your gallery.',
+    openGallery: 'Open the gallery',
+  },
+  hi: {
+    title: 'कैमरा',
+    kept: {
+      photo: 'फ़ोटो: {{kept}}',
+      video: 'वीडियो: {{kept}}',
+    },
+    shutter: {
+      photo: 'फ़ोटो लें',
+      video: 'रिकॉर्डिंग शुरू करें',
+      stop: 'रिकॉर्डिंग रोकें',
+    },
+    flip: 'कैमरा पलटें',
+    flashOn: 'फ़्लैश चालू करें',
+    flashOff: 'फ़्लैश बंद करें',
+    keep: 'रखें',
+    retake: 'दोबारा लें',
+    finishSoon: '{{seconds}} सेकंड में पूरा करें, वरना वीडियो काम नहीं आएगा।',
+    pastLimit: '3 मिनट हो चुके हैं। रोककर छोटा वीडियो बनाएँ।',
+    silent: 'माइक्रोफ़ोन की अनुमति नहीं है, इसलिए वीडियो में आवाज़ नहीं होगी।',
+    denied: 'कैमरे की अनुमति नहीं है।',
+    galleryWorks: 'आप गैलरी से अब भी चुन सकते हैं।',
+    openGallery: 'गैलरी खोलें',
+  },
+  te: {
+    title: 'కెమెరా',
+    kept: {
+      photo: 'ఫోటోలు: {{kept}}',
+      video: 'వీడియోలు: {{kept}}',
+    },
+    shutter: {
+      photo: 'ఫోటో తీయండి',
+      video: 'రికార్డింగ్ మొదలుపెట్టండి',
+      stop: 'రికార్డింగ్ ఆపండి',
+    },
+    flip: 'కెమెరా తిప్పండి',
+    flashOn: 'ఫ్లాష్ ఆన్ చేయండి',
+    flashOff: 'ఫ్లాష్ ఆఫ్ చేయండి',
+    keep: 'ఉంచండి',
+    retake: 'మళ్లీ తీయండి',
+    finishSoon: '{{seconds}} సెకన్లలో ముగించండి, లేకపోతే వీడియో పనికిరాదు.',
+    pastLimit: '3 నిమిషాలు దాటింది. ఆపి చిన్న వీడియో తీయండి.',
+    silent: 'మైక్రోఫోన్ అనుమతి లేదు, కాబట్టి వీడియోలో శబ్దం ఉండదు.',
+    denied: 'కెమెరాకు అనుమతి లేదు.',
+    galleryWorks: 'మీరు గ్యాలరీ నుంచి ఎంచుకోవచ్చు.',
+    openGallery: 'గ్యాలరీ తెరవండి',
+  },
+});
