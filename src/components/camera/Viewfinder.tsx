@@ -28,9 +28,13 @@ export default function Viewfinder({ camera, onMode, onError }: Props): ReactEle
   const { mode, stage } = camera;
   const [facing, setFacing] = useState<'back' | 'front'>('back');
   const [flash, setFlash] = useState(false);
-  const [lens, setLens] = useState<{ hasFlash: boolean }>();
+  const [readyLens, setReadyLens] = useState<{ hasFlash: boolean; configKey: string }>();
   const isVideo = mode === 'video';
   const mayHear = useGranted('microphone', isVideo);
+  // Each change restarts the camera session. A capture started before it is ready would be lost.
+  const configKey = [mode, facing, isVideo && mayHear].join();
+  const isAwaitingPermission = isVideo && mayHear === undefined;
+  const lens = readyLens?.configKey === configKey && !isAwaitingPermission ? readyLens : undefined;
   const isAiming = stage.name === 'aiming';
   const isRecording = stage.name === 'recording';
 
@@ -38,12 +42,13 @@ export default function Viewfinder({ camera, onMode, onError }: Props): ReactEle
     <>
       <Column fill>
         <CameraView
+          key={configKey}
           ref={camera.shutter}
           mode={mode}
           facing={facing}
           flash={flash}
           withSound={isVideo && !!mayHear}
-          onReady={setLens}
+          onReady={({ hasFlash }) => setReadyLens({ hasFlash, configKey })}
           onError={onError}
         />
         <Column gap="sm" style={styles.notices}>

@@ -16,6 +16,7 @@ export default function ZoomablePicture({ uri, label, onError }: Props): ReactEl
     <View onLayout={onLayout} style={styles.frame}>
       <ResumableZoom>
         <Image
+          role="img"
           aria-label={label}
           source={{ uri }}
           resizeMode="contain"

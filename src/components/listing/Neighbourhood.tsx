@@ -11,6 +11,8 @@ import PinMark from './PinMark';
 const UNITS_PER_KM = 32;
 const REACH = { x: 115, y: 66 };
 const LABEL_ROOM = { x: 96, y: 26 };
+const MAX_CENTERED_X = 90;
+const EDGE_LABEL_OFFSET = 30;
 const LETTERING = { fontSize: 11, fontFamily: 'sans-serif', fill: theme.colors.muted };
 
 interface Place {
@@ -34,6 +36,12 @@ function placesAround(point: Point): Place[] {
   return placed;
 }
 
+/** Aligns a label near either edge with that edge, so that a long name is not clipped. */
+function getLabelAnchor(x: number): { x: number; textAnchor: 'start' | 'middle' | 'end' } {
+  if (Math.abs(x) < MAX_CENTERED_X) return { x: 0, textAnchor: 'middle' };
+  return { x: Math.sign(x) * EDGE_LABEL_OFFSET, textAnchor: x > 0 ? 'end' : 'start' };
+}
+
 /** Where there is no map: the pin among the localities around it, to scale and north up. */
 export default function Neighbourhood({ point, approximate }: MapViewProps): ReactElement {
   const lang = useLanguage();
@@ -51,7 +59,7 @@ export default function Neighbourhood({ point, approximate }: MapViewProps): Rea
       {places.map(({ name, x, y }) => (
         <G key={name} transform={`translate(${x} ${y})`}>
           <Circle r={2.5} fill={theme.colors.outline} />
-          <Text y={15} textAnchor="middle" {...LETTERING}>
+          <Text y={15} {...getLabelAnchor(x)} {...LETTERING}>
             {localityLabel(name, lang)}
           </Text>
         </G>

@@ -10,8 +10,8 @@ import { draftClosed, draftOpened, draftStored, type Draft } from '../slices/dra
 import type { AppThunk, Listen } from '../storeTypes';
 import { attachmentsOf, detach, release } from './attachments';
 
-const SAVE_AFTER = SECOND;
-const SAVE_AGAIN_AFTER = 20 * SECOND;
+const SAVE_DELAY = SECOND;
+const MAX_RETRY_DELAY = 20 * SECOND;
 
 /** Starts a listing, blank or with the details of another, and gives its id. */
 export const startDraft =
@@ -98,10 +98,12 @@ export function saveDrafts(listen: Listen): void {
       };
 
       unsubscribe();
+      let saveDelay = SAVE_DELAY;
       while (draftsToSave(getState()).length > 0) {
-        await delay(SAVE_AFTER);
+        await delay(saveDelay);
         const outcomes = await Promise.allSettled(draftsToSave(getState()).map(save));
-        if (outcomes.some(({ status }) => status === 'rejected')) await delay(SAVE_AGAIN_AFTER);
+        const hasFailed = outcomes.some(({ status }) => status === 'rejected');
+        saveDelay = hasFailed ? Math.min(2 * saveDelay, MAX_RETRY_DELAY) : SAVE_DELAY;
       }
       subscribe();
     },

@@ -3,7 +3,8 @@ import { NativeModules } from 'react-native';
 const trigger = jest.fn();
 NativeModules.RNHapticFeedback = { trigger };
 
-const { vibrate } = require('../../../src/device/vibrate');
+// The library reads NativeModules when it loads.
+const { vibrate } = jest.requireActual('../../../src/device/vibrate');
 
 it('plays the outcome, unless the phone has haptics turned off', () => {
   vibrate('success');
