@@ -86,9 +86,11 @@ const draftsToSave = ({ drafts, phone }: RootState): Draft[] =>
 
 /** Copies new listings' drafts to Firestore, so that they outlive the phone. */
 export function saveDrafts(listen: Listen): void {
+  // Not `unsubscribe()`: a listener that already matched a nested dispatch would still run.
+  let isSaving = false;
   listen({
     predicate: (_, state) => draftsToSave(state).length > 0,
-    async effect(_, { dispatch, getState, extra, delay, subscribe, unsubscribe }) {
+    async effect(_, { dispatch, getState, extra, delay }) {
       const save = async (draft: Draft): Promise<void> => {
         const { listingId, unsaved } = draft;
         const sellerId = getState().session.userId ?? '';
@@ -97,7 +99,8 @@ export function saveDrafts(listen: Listen): void {
         dispatch(draftStored({ listingId, stored, unsaved }));
       };
 
-      unsubscribe();
+      if (isSaving) return;
+      isSaving = true;
       let saveDelay = SAVE_DELAY;
       while (draftsToSave(getState()).length > 0) {
         await delay(saveDelay);
@@ -105,7 +108,7 @@ export function saveDrafts(listen: Listen): void {
         const hasFailed = outcomes.some(({ status }) => status === 'rejected');
         saveDelay = hasFailed ? Math.min(2 * saveDelay, MAX_RETRY_DELAY) : SAVE_DELAY;
       }
-      subscribe();
+      isSaving = false;
     },
   });
 }
