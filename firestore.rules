@@ -53,20 +53,96 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      function isTopicList(topics) {
+        return topics.size() == topics.toSet().size()
+          && topics.hasOnly(['messages', 'reviews']);
+      }
+
       // A newcomer is signed in before the server has made the document.
       allow get: if request.auth != null && request.auth.uid == userId
         && (resource == null || resource.data.deletedAt == null);
 
       allow update: if isUser(userId)
-        && changesOnly(['name', 'lang'])
+        && changesOnly(['name', 'lang', 'mutedTopics'])
         && isFilledText(request.resource.data.name, 80)
-        && request.resource.data.lang in ['en', 'hi', 'te'];
+        && request.resource.data.lang in ['en', 'hi', 'te']
+        && isTopicList(request.resource.data.mutedTopics);
 
       match /shortlist/{listingId} {
         allow read, delete: if isUser(userId);
         allow create, update: if isUser(userId)
           && request.resource.data
             == {'userId': userId, 'listingId': listingId, 'addedAt': request.time};
+      }
+
+      match /blocks/{blockedId} {
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && hasExactly(request.resource.data, ['blockedId', 'name'])
+          && request.resource.data.blockedId == blockedId
+          && isText(request.resource.data.name, 80);
+      }
+
+      match /pushTokens/{tokenId} {
+        allow read, delete: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && hasExactly(request.resource.data, ['token', 'updatedAt'])
+          && isFilledText(request.resource.data.token, 500)
+          && request.resource.data.updatedAt == request.time;
+      }
+    }
+
+    match /threads/{threadId} {
+      // The seller joins `visibleTo` with the first message.
+      function isParty(thread) {
+        return isMember()
+          && (request.auth.uid in thread.visibleTo || request.auth.uid == thread.buyerId);
+      }
+
+      allow read: if isParty(resource.data);
+
+      match /messages/{messageId} {
+        function getThread() {
+          return get(/databases/$(database)/documents/threads/$(threadId)).data;
+        }
+
+        function hasBlocked(userId, blockedId) {
+          return exists(/databases/$(database)/documents/users/$(userId)/blocks/$(blockedId));
+        }
+
+        function isListingLive(listingId) {
+          return get(/databases/$(database)/documents/listings/$(listingId)).data.status == 'live';
+        }
+
+        // A pattern counts code points, so an emoji is one character. RE2 repeats at most 1,000.
+        function isMessageText(text) {
+          return text.trim() != '' && text.matches('(?s)(.{1000})?.{1,1000}');
+        }
+
+        function isWellFormedMessage(message, thread) {
+          return isMessageText(message.text)
+            && message == {
+              'id': messageId,
+              'threadId': threadId,
+              'senderId': request.auth.uid,
+              'recipientId': request.auth.uid == thread.buyerId ? thread.sellerId : thread.buyerId,
+              'text': message.text,
+              'sentAt': request.time,
+              'readAt': null
+            };
+        }
+
+        function maySend(message, thread) {
+          return isParty(thread)
+            && isWellFormedMessage(message, thread)
+            && !(null in thread.names.values())
+            && (thread.lastMessage != null || isListingLive(thread.listingId))
+            && !hasBlocked(thread.buyerId, thread.sellerId)
+            && !hasBlocked(thread.sellerId, thread.buyerId);
+        }
+
+        allow read: if isParty(getThread());
+        allow create: if maySend(request.resource.data, getThread());
       }
     }
 

@@ -23,6 +23,10 @@ export const REFUSAL_CODES = [
   'shortlistFull',
   'noLocation',
   'cameraFailed',
+  'ownListing',
+  'listingNotLive',
+  'blocked',
+  'threadLimit',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import type { PushTopic } from './push';
 import type { Millis } from './time';
 
 export type Role = 'seeker' | 'seller' | 'reviewer';
@@ -23,6 +24,7 @@ export interface User<Time = Millis> {
   /** The name on the papers that a reviewer saw. Listings show this one, never `name`. */
   verifiedName: string | null;
   lang: Language;
+  mutedTopics: PushTopic[];
   termsAcceptedAt: Time;
   createdAt: Time;
   deletedAt: Time | null;

@@ -5,11 +5,15 @@ import { findChromium } from '../dev/stack/prerequisites';
 import { SetupError } from '../dev/stack/setupError';
 import { isKeptForTests, startStack } from '../dev/stack/startStack';
 
-// Files that share the emulators run one at a time. A flag after the projects also ends their list.
+// Each Jest worker has its own Firebase project. A flag after the projects also ends their list.
 const LAYERS = [
   { name: 'unit', needs: null, command: 'jest --selectProjects unit app --no-watchman' },
-  { name: 'rules', needs: 'firestore', command: 'jest --selectProjects rules --runInBand' },
-  { name: 'functions', needs: 'functions', command: 'jest --selectProjects functions --runInBand' },
+  { name: 'rules', needs: 'firestore', command: 'jest --selectProjects rules --maxWorkers=3' },
+  {
+    name: 'functions',
+    needs: 'functions',
+    command: 'jest --selectProjects functions --maxWorkers=3',
+  },
   { name: 'e2e', needs: 'preview', command: 'playwright test' },
 ] as const;
 

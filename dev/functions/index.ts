@@ -1,5 +1,8 @@
 import { createBackend } from '../../functions/src/createBackend';
 import { currentStack } from '../stack/environment';
 import { standInPorts } from '../standIns/serverPorts';
+import { createBaselines } from './baselines';
 
-export const backend = createBackend(standInPorts(currentStack()));
+const ports = standInPorts(currentStack());
+
+export const backend = { ...createBackend(ports), ...createBaselines(ports) };

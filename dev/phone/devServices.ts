@@ -3,6 +3,7 @@ import { googleMapsKey } from '../../release.json';
 import { openPhone } from '../../src/device/phone';
 import type { Services } from '../../src/services/services';
 import { openEmulatedFirebase } from '../emulatedFirebase';
+import { createPushClient } from '../pushClient';
 import { SAMPLE_OPERATOR } from '../sampleOperator';
 import { DEV_PORT, stackAt } from '../stack/addresses';
 import { createPhoneMediaStore } from './mediaStore';
@@ -14,6 +15,10 @@ export function openDevServices(): Services {
   const { device, storage, persistence } = openPhone({ googleMapsKey });
   const stack = stackAt(DEV_PORT);
   const firebase = openEmulatedFirebase({ stack, persistence, host });
-  const mediaStore = createPhoneMediaStore(firebase.auth, `http://${host}:${stack.ports.web}`);
-  return { firebase, device, vendors: { mediaStore }, operator: SAMPLE_OPERATOR, storage };
+  const origin = `http://${host}:${stack.ports.web}`;
+  const vendors = {
+    mediaStore: createPhoneMediaStore(firebase.auth, origin),
+    pushService: createPushClient(origin, storage),
+  };
+  return { firebase, device, vendors, operator: SAMPLE_OPERATOR, storage };
 }

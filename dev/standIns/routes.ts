@@ -8,6 +8,7 @@ import { clockOf } from './clock';
 import { answerErrors } from './httpErrors';
 import { mediaFolderOf } from './mediaFolder';
 import { mediaRoutes } from './mediaRoutes';
+import { createPushRoutes } from './pushRoutes';
 import { smsRoutes } from './smsRoutes';
 
 const clockSchema = object({ offset: number().required().integer() });
@@ -18,6 +19,7 @@ export function standInRoutes(stack: StackAddress, onSms?: (sms: Sms) => void): 
   const identify = async (token: string) => (await auth.verifyIdToken(token)).uid;
   return Router()
     .use('/sms', smsRoutes(onSms))
+    .use('/push', createPushRoutes())
     .use('/media', mediaRoutes(mediaFolderOf(stack), identify))
     .post('/clock', json(), (request, response) => {
       clockOf(stack).setOffset(clockSchema.validateSync(request.body).offset);

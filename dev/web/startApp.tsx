@@ -5,6 +5,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import App from '../../App';
 import type { Services } from '../../src/services/services';
 import { openEmulatedFirebase } from '../emulatedFirebase';
+import { createPushClient } from '../pushClient';
 import { SAMPLE_OPERATOR } from '../sampleOperator';
 import { signInThroughInbox } from '../signInThroughInbox';
 import { stackAt } from '../stack/addresses';
@@ -26,12 +27,17 @@ const firebase = openEmulatedFirebase({
   name,
 });
 
+const storage = createAsyncStorage(name);
+
 const services: Services = {
   firebase,
   device: createBrowserDevice(name),
-  vendors: { mediaStore: createBrowserMediaStore(firebase.auth) },
+  vendors: {
+    mediaStore: createBrowserMediaStore(firebase.auth),
+    pushService: createPushClient(origin, storage),
+  },
   operator: SAMPLE_OPERATOR,
-  storage: createAsyncStorage(name),
+  storage,
 };
 
 window.pakka = {

@@ -1,11 +1,12 @@
 import type { InferType } from 'yup';
 import { accountCalls } from './accountCalls';
 import { listingCalls } from './listingCalls';
+import { messageCalls } from './messageCalls';
 
 export const FUNCTIONS_REGION = 'asia-south1';
 
 /** Every callable function, as both the app and the server know it. */
-export const CALLS = { ...accountCalls, ...listingCalls };
+export const CALLS = { ...accountCalls, ...listingCalls, ...messageCalls };
 
 export type CallName = keyof typeof CALLS;
 export type CallInput<Name extends CallName> = InferType<(typeof CALLS)[Name]['input']>;

@@ -1,4 +1,5 @@
 import type { Visibility } from '../../domain/files';
+import type { PushMessage } from '../../domain/push';
 import type { Millis } from '../../domain/time';
 
 export interface SmsService {
@@ -29,9 +30,15 @@ export interface MediaStore {
   remove(path: string): Promise<void>;
 }
 
+export interface PushService {
+  /** Resolves to `unregistered` if `token` will never work again, and rejects on other failures. */
+  send(token: string, message: PushMessage): Promise<'sent' | 'unregistered'>;
+}
+
 /** What an entry point hands to `createBackend`. A feature whose vendor is absent says so. */
 export interface Ports {
   now: () => Millis;
   sms?: SmsService;
   media?: MediaStore;
+  push?: PushService;
 }

@@ -1,4 +1,4 @@
 import type { Ports } from './ports';
 
-/** An operator's SMS and media vendors go here. */
+/** An operator's vendors go here. */
 export const releasePorts: Ports = { now: Date.now };

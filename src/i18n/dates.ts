@@ -1,12 +1,14 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameDay } from 'date-fns/isSameDay';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { te } from 'date-fns/locale/te';
 import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
 import { toAsciiDigits } from '../../domain/digits';
 import type { Language } from '../../domain/language';
-import { MINUTE, type Millis } from '../../domain/time';
+import { DAY, MINUTE, type Millis } from '../../domain/time';
 
 const LOCALES = { en: enIN, hi, te };
 
@@ -26,3 +28,13 @@ export function wordAgo(at: Millis, lang: Language): string {
 /** "2:05" */
 export const wordDuration = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+
+/** "4:05 PM" */
+export const formatTime = (at: Millis, lang: Language): string =>
+  format(at, 'h:mm a', { locale: LOCALES[lang] });
+
+/** "Today", "Yesterday" or the date. */
+export function formatDay(t: TFunction, at: Millis, lang: Language): string {
+  if (isSameDay(at, Date.now())) return t('common.today');
+  return isSameDay(at, Date.now() - DAY) ? t('common.yesterday') : wordDate(at, lang);
+}

@@ -5,8 +5,10 @@ import { compare } from './strings/compare';
 import { dashboard } from './strings/dashboard';
 import { editor } from './strings/editor';
 import { files } from './strings/files';
+import { flags } from './strings/flags';
 import { legal } from './strings/legal';
 import { listing } from './strings/listing';
+import { messages } from './strings/messages';
 import { problems } from './strings/problems';
 import { profile } from './strings/profile';
 import { refusals } from './strings/refusals';
@@ -24,8 +26,10 @@ export const SUBJECTS = {
   dashboard,
   editor,
   files,
+  flags,
   legal,
   listing,
+  messages,
   problems,
   profile,
   refusals,

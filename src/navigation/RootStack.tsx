@@ -1,12 +1,15 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ProfileContext } from '../contexts/ProfileContext';
 import { useAppSelector } from '../hooks/useStore';
 import ArrivalScreen from '../screens/account/ArrivalScreen';
+import BlockedUsersScreen from '../screens/account/BlockedUsersScreen';
 import LegalScreen from '../screens/account/LegalScreen';
 import SignInScreen from '../screens/account/SignInScreen';
 import WelcomeScreen from '../screens/account/WelcomeScreen';
+import EnquiriesScreen from '../screens/messages/EnquiriesScreen';
+import ThreadScreen from '../screens/messages/ThreadScreen';
 import ReviewListingScreen from '../screens/reviewer/ReviewListingScreen';
 import ReviewQueueScreen from '../screens/reviewer/ReviewQueueScreen';
 import ReviewSellerScreen from '../screens/reviewer/ReviewSellerScreen';
@@ -19,6 +22,7 @@ import ListingEditorScreen from '../screens/seller/ListingEditorScreen';
 import PaperScreen from '../screens/seller/PaperScreen';
 import SellerDashboardScreen from '../screens/seller/SellerDashboardScreen';
 import SellerVerificationScreen from '../screens/seller/SellerVerificationScreen';
+import LinkHandler from './LinkHandler';
 import type { Routes } from './routes';
 import Tabs from './Tabs';
 
@@ -31,6 +35,9 @@ const MEMBER_SCREENS = (
     <Screen name="Photos" component={PhotosScreen} />
     <Screen name="Video" component={VideoScreen} />
     <Screen name="Compare" component={CompareScreen} />
+    <Screen name="Thread" component={ThreadScreen} />
+    <Screen name="Enquiries" component={EnquiriesScreen} />
+    <Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Screen name="SellerVerification" component={SellerVerificationScreen} />
     <Screen name="SellerDashboard" component={SellerDashboardScreen} />
     <Screen name="ListingEditor" component={ListingEditorScreen} />
@@ -50,9 +57,10 @@ const REVIEWER_SCREENS = (
 /** A screen exists only while its user may use it, so losing a role also closes its screens. */
 export default function RootStack(): ReactElement {
   const { userId, profile } = useAppSelector(state => state.session);
+  const container = useNavigationContainerRef<Routes>();
   return (
     <ProfileContext value={profile ?? null}>
-      <NavigationContainer key={profile?.id} documentTitle={{ enabled: false }}>
+      <NavigationContainer key={profile?.id} ref={container} documentTitle={{ enabled: false }}>
         <Navigator screenOptions={{ headerShown: false }}>
           {!userId && <Screen name="SignIn" component={SignInScreen} />}
           {!!userId && profile === undefined && <Screen name="Arrival" component={ArrivalScreen} />}
@@ -62,6 +70,7 @@ export default function RootStack(): ReactElement {
           <Screen name="Legal" component={LegalScreen} />
         </Navigator>
       </NavigationContainer>
+      {profile && <LinkHandler container={container} />}
     </ProfileContext>
   );
 }

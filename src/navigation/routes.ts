@@ -7,6 +7,7 @@ import type { AttachmentKind } from '../services/attachments';
 export type TabRoutes = {
   Home: undefined;
   Shortlist: undefined;
+  Messages: undefined;
   Profile: undefined;
 };
 export type TabName = keyof TabRoutes;
@@ -29,6 +30,9 @@ export type Routes = {
   Photos: { paths: string[]; index: number };
   Video: { storagePath: string };
   Compare: undefined;
+  Thread: { threadId: string };
+  Enquiries: { listingId: string };
+  BlockedUsers: undefined;
   SellerVerification: undefined;
   SellerDashboard: undefined;
   ListingEditor: { listingId: string };

@@ -23,7 +23,7 @@ export async function refreshClaims({ auth }: Firebase, profile: User): Promise<
   if (isStale) await auth.currentUser?.getIdToken(true);
 }
 
-export type ProfileChange = Partial<Pick<User, 'name' | 'lang'>>;
+export type ProfileChange = Partial<Pick<User, 'name' | 'lang' | 'mutedTopics'>>;
 
 export function changeProfile(
   firebase: Firebase,

@@ -1,12 +1,9 @@
-import { Refusal } from '../../domain/refusal';
 import { SECOND } from '../../domain/time';
+import { runWithTimeout } from '../../domain/timeout';
 
 export const DEADLINE = 15 * SECOND;
 
-/** On a silent network Firebase waits for minutes. The work may still finish after this rejects. */
+/** On a silent network Firebase waits for minutes. */
 export function withDeadline<Result>(work: Promise<Result>, limit = DEADLINE): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Refusal('unreachable')), limit);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+  return runWithTimeout(work, limit);
 }

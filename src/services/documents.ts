@@ -17,7 +17,7 @@ import {
   type Transaction,
   type Unsubscribe,
 } from 'firebase/firestore';
-import type { QuerySpec } from '../../domain/queries/querySpec';
+import { toPage, type Page, type QuerySpec } from '../../domain/queries/querySpec';
 import { withDeadline } from './deadline';
 import type { Firebase } from './firebase';
 
@@ -62,6 +62,19 @@ export async function readDocument<Entity>(
 export async function readQuery<Entity>(firebase: Firebase, spec: QuerySpec): Promise<Entity[]> {
   const { docs } = await withDeadline(getDocsFromServer(toQuery(firebase, spec)));
   return docs.map(entityOf<Entity>);
+}
+
+/** The page after the document `afterId`. Its snapshot is the cursor, since `Millis` drops microseconds. */
+export async function readPageAfter<Entity>(
+  firebase: Firebase,
+  spec: QuerySpec,
+  afterId: string,
+): Promise<Page<Entity>> {
+  const cursor = await withDeadline(getDocFromServer(doc(firebase.firestore, spec.from, afterId)));
+  const { docs } = await withDeadline(
+    getDocsFromServer(query(toQuery(firebase, spec), startAfter(cursor))),
+  );
+  return toPage(docs.map(entityOf<Entity>));
 }
 
 export function watchDocument<Entity>(firebase: Firebase, path: string): Watch<Entity | null> {

@@ -1,4 +1,6 @@
 import type { Visibility } from '../../domain/files';
+import type { PushMessage } from '../../domain/push';
+import type { Stop } from './keepWatching';
 
 export interface Upload {
   uri: string;
@@ -17,7 +19,20 @@ export interface MediaStore {
   urlOf(path: string): string;
 }
 
+export interface PushService {
+  /** Asks for permission if needed. Resolves to this device's token, or null if it is denied. */
+  register(): Promise<string | null>;
+  /** Invalidates the token, so that no push for this user reaches the phone's next one. */
+  unregister(): Promise<void>;
+  /**
+   * Calls `listener` for a push that arrives while the app is open, and with `wasTapped` for a
+   * system notification that was tapped, including the one that launched the app.
+   */
+  onMessage(listener: (message: PushMessage, wasTapped: boolean) => void): Stop;
+}
+
 /** A vendor that was not handed in is absent, and its feature says that it is unavailable. */
 export interface Vendors {
   mediaStore?: MediaStore;
+  pushService?: PushService;
 }

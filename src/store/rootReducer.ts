@@ -1,14 +1,17 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { attachmentsSlice } from './slices/attachmentsSlice';
+import { composerSlice } from './slices/composerSlice';
 import { denialsSlice } from './slices/denialsSlice';
 import { draftsSlice } from './slices/draftsSlice';
 import { heartsSlice } from './slices/heartsSlice';
 import { keptSlice } from './slices/keptSlice';
 import { originSlice } from './slices/originSlice';
+import { outboxSlice } from './slices/outboxSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { progressSlice } from './slices/progressSlice';
+import { pushSlice } from './slices/pushSlice';
 import { searchSlice } from './slices/searchSlice';
 import { sessionSlice, userChanged } from './slices/sessionSlice';
 import { toastSlice } from './slices/toastSlice';
@@ -20,14 +23,17 @@ const slices = combineSlices(
   { format: (stored: number = STORED_FORMAT) => stored },
   api,
   attachmentsSlice,
+  composerSlice,
   denialsSlice,
   draftsSlice,
   heartsSlice,
   keptSlice,
   originSlice,
+  outboxSlice,
   phoneSlice,
   preferencesSlice,
   progressSlice,
+  pushSlice,
   searchSlice,
   sessionSlice,
   toastSlice,
@@ -38,9 +44,11 @@ export type RootState = ReturnType<typeof slices>;
 export const PERSISTED: (keyof RootState)[] = [
   'format',
   'attachments',
+  'composer',
   'denials',
   'drafts',
   'kept',
+  'outbox',
   'preferences',
   'search',
   'session',

@@ -1,5 +1,6 @@
 import { deleteField } from 'firebase/firestore';
 import { LANGUAGES } from '../../domain/language';
+import { PUSH_TOPICS } from '../../domain/push';
 import { MAX_NAME_LENGTH } from '../../domain/user';
 import { as, isAllowed } from './support/database';
 import { EARLIER, text, userDocument } from './support/documents';
@@ -34,6 +35,10 @@ describe("a user's own update", () => {
       refuses: ['', '  ', text(MAX_NAME_LENGTH + 1), 7, ['A'], null, deleteField()],
     },
     lang: { takes: LANGUAGES, refuses: ['ta', null, deleteField()] },
+    mutedTopics: {
+      takes: [[], PUSH_TOPICS],
+      refuses: [['news'], ['messages', 'messages'], 'messages', deleteField()],
+    },
     id: { refuses: ['reviewer'] },
     phone: { refuses: ['+919000000009', deleteField()] },
     roles: { refuses: [['seeker'], ['seeker', 'seller', 'reviewer']] },

@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { as, write } from './support/database';
-import { EARLIER } from './support/documents';
+import { EARLIER, text } from './support/documents';
 import { describeAccess, testFieldValues } from './support/matrix';
 
 const EVERYTHING = ['read', 'list', 'create', 'update', 'delete'];
@@ -23,5 +23,25 @@ describeOwnList(
     userId: { takes: ['owner'], refuses: ['stranger'] },
     listingId: { refuses: ['villa'] },
     addedAt: { refuses: [EARLIER] },
+  },
+);
+
+describeOwnList(
+  'a block',
+  'users/owner/blocks/stranger',
+  { blockedId: 'stranger', name: 'Ravi' },
+  {
+    blockedId: { refuses: ['reviewer'] },
+    name: { takes: [text(80)], refuses: [text(81), null] },
+  },
+);
+
+describeOwnList(
+  'a push token',
+  'users/owner/pushTokens/abc',
+  { token: 'abc', updatedAt: serverTimestamp() },
+  {
+    token: { takes: [text(500)], refuses: ['', text(501), 7] },
+    updatedAt: { refuses: [EARLIER] },
   },
 );

@@ -7,7 +7,7 @@ const record = (collection, allowed) => ({
   allowed,
 });
 
-for (const collection of ['verifications', 'auditLog']) {
+for (const collection of ['verifications', 'auditLog', 'flags']) {
   describeAccess(collection, record(collection, { reviewer: ['read', 'list'] }));
 }
 

@@ -6,7 +6,7 @@ import { createBackend } from '../../functions/src/createBackend';
 import { createContext } from '../../functions/src/helpers/context';
 import { readSettings } from '../../functions/src/helpers/settings';
 import { mirrorClaims } from '../../functions/src/services/accounts';
-import { memoryMedia, memorySms } from './memoryPorts';
+import { createMemoryPush, memoryMedia, memorySms } from './memoryPorts';
 const logger = require('firebase-functions/logger');
 
 /** The facts of a call's refusal, or null if it succeeded. */
@@ -29,7 +29,12 @@ export function testBackend() {
   let time = Date.UTC(2030, 0, 1);
   let lastPhone = 9_100_000_000;
   const clock = { now: () => time, advance: millis => (time += millis) };
-  const ports = { now: clock.now, sms: memorySms(), media: memoryMedia() };
+  const ports = {
+    now: clock.now,
+    sms: memorySms(),
+    media: memoryMedia(),
+    push: createMemoryPush(),
+  };
   const context = createContext(ports, { app });
   const logs = [];
 
@@ -75,12 +80,16 @@ export function testBackend() {
       sellerKind: null,
       verifiedName: null,
       lang: 'en',
+      mutedTopics: [],
       termsAcceptedAt: Timestamp.fromMillis(time),
       createdAt: Timestamp.fromMillis(time),
       deletedAt: null,
       ...fields,
     };
     await context.collections.users.doc(id).set(user);
+    await context.db
+      .doc(`users/${id}/pushTokens/device`)
+      .set({ token: id, updatedAt: user.createdAt });
     await mirrorClaims(context, user);
     return { id, phone, claims: await claimsOf(user) };
   }

@@ -7,8 +7,9 @@ import { plantAccount } from '../../dev/seed/plant/plantAccount';
 import { currentStack } from '../../dev/stack/environment';
 
 /** A new account, and the app's own Firebase signed in to it. */
-export async function newClient(given = {}) {
-  const account = await plantAccount(given);
+export const newClient = async (given = {}) => connectClient(await plantAccount(given));
+
+export async function connectClient(account) {
   const firebase = openEmulatedFirebase({
     stack: currentStack(),
     persistence: inMemoryPersistence,

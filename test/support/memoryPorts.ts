@@ -44,3 +44,14 @@ export function memoryMedia() {
     },
   };
 }
+
+export function createMemoryPush() {
+  const sent = [];
+  return {
+    async send(_token, message) {
+      sent.push(message);
+      return 'sent';
+    },
+    getMessages: user => sent.filter(({ userId }) => userId === user.id),
+  };
+}

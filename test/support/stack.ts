@@ -16,3 +16,14 @@ export function emptyDatabase() {
 /** Sets how far the server's clock is ahead of real time. */
 export const moveClock = offset =>
   send('POST', `${webOrigin(currentStack())}/stand-ins/clock`, { offset });
+
+/** Runs `work` with the emulator's background triggers off, for bulk seeding. */
+export async function runWithoutTriggers(work) {
+  const hubUrl = `http://${HOST}:${currentStack().ports.hub}/functions`;
+  await send('PUT', `${hubUrl}/disableBackgroundTriggers`);
+  try {
+    return await work();
+  } finally {
+    await send('PUT', `${hubUrl}/enableBackgroundTriggers`);
+  }
+}

@@ -2,11 +2,14 @@ import type { CallInput, CallName, CallResult, CALLS } from '../../../domain/cal
 import type { Context } from '../helpers/context';
 import { chooseRole, createProfile } from '../services/accounts';
 import { linkToPaper } from '../services/attachments';
+import { submitFlag } from '../services/flags/submitFlag';
 import { countView } from '../services/listings/countView';
 import { decideListing } from '../services/listings/decideListing';
 import { deleteListing } from '../services/listings/deleteListing';
 import { relistListing, submitListing } from '../services/listings/submitListing';
 import { withdrawListing } from '../services/listings/withdrawListing';
+import { markThreadRead } from '../services/messaging/markThreadRead';
+import { openThread } from '../services/messaging/openThread';
 import { applyAsSeller, decideSeller } from '../services/sellers';
 import { requestCode, verifyCode } from '../services/signIn';
 import type { Callers } from './admit';
@@ -34,4 +37,7 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   deleteListing,
   countView,
   decideListing,
+  openThread,
+  markThreadRead,
+  submitFlag,
 };

@@ -5,8 +5,12 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 import type { AuditEntry } from '../../../domain/audit';
+import type { Flag } from '../../../domain/flags';
 import type { Media, Paper, SellerListing, StoredOwnership } from '../../../domain/listing/listing';
 import type { Verification } from '../../../domain/listing/review';
+import type { Block } from '../../../domain/messaging/block';
+import type { Message } from '../../../domain/messaging/message';
+import type { Thread } from '../../../domain/messaging/thread';
 import type { SellerApplication } from '../../../domain/sellerApplication';
 import type { Millis } from '../../../domain/time';
 import type { User } from '../../../domain/user';
@@ -57,6 +61,10 @@ export interface Collections {
   throttles: CollectionReference<Throttle>;
   attachments: CollectionReference<Attachment>;
   viewMarkers: CollectionReference<ViewMarker>;
+  threads: CollectionReference<Thread<Timestamp>>;
+  getMessages(threadId: string): CollectionReference<Message<Timestamp>>;
+  getBlocks(userId: string): CollectionReference<Block>;
+  flags: CollectionReference<Flag<Timestamp>>;
 }
 
 export function collectionsOf(db: Firestore): Collections {
@@ -75,5 +83,9 @@ export function collectionsOf(db: Firestore): Collections {
     throttles: at('throttles'),
     attachments: at('attachments'),
     viewMarkers: at('viewMarkers'),
+    threads: at('threads'),
+    getMessages: threadId => at(`threads/${threadId}/messages`),
+    getBlocks: userId => at(`users/${userId}/blocks`),
+    flags: at('flags'),
   };
 }

@@ -66,6 +66,7 @@ export async function createProfile(
     sellerKind: null,
     verifiedName: null,
     lang,
+    mutedTopics: [],
     termsAcceptedAt: now,
     createdAt: now,
     deletedAt: null,

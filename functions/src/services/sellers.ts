@@ -2,11 +2,13 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { CallInput } from '../../../domain/calls/contract';
 import { Refusal } from '../../../domain/refusal';
 import type { SellerApplication } from '../../../domain/sellerApplication';
+import { createVerificationNotification } from '../../../domain/wording/notifications';
 import { alreadyHolds } from '../helpers/alreadyHolds';
 import { isRepeatedDecision, recordDecision, type Decision } from '../helpers/auditLog';
 import { timestampNow, type Context } from '../helpers/context';
 import { changeUser, withRole, type Member } from './accounts';
 import { attachFiles, removeDroppedFiles } from './attachments';
+import { notifyUser } from './notifications';
 
 function isRetry(stored: SellerApplication<Timestamp>, input: CallInput<'applyAsSeller'>): boolean {
   const proofs = stored.proofs.map(({ kind, storagePath }) => ({ kind, storagePath }));
@@ -67,12 +69,14 @@ export async function decideSeller(
     note: reason,
   };
 
+  let isRepeat = false;
   await changeUser(context, userId, async (_user, transaction) => {
     const application = (await transaction.get(ref)).data();
     if (!application) throw new Refusal('notFound');
     if (application.revision !== revision) throw new Refusal('stale');
     if (application.status !== 'pending') {
-      if (await isRepeatedDecision(context, decision, application.decidedAt)) return {};
+      isRepeat = await isRepeatedDecision(context, decision, application.decidedAt);
+      if (isRepeat) return {};
       throw new Refusal('wrongStatus');
     }
 
@@ -88,4 +92,6 @@ export async function decideSeller(
       ? { sellerVerified: true, sellerKind: application.sellerKind, verifiedName: application.name }
       : {};
   });
+  if (!isRepeat)
+    await notifyUser(context, userId, createVerificationNotification(isVerified ? null : reason));
 }

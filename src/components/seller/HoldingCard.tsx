@@ -7,6 +7,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { discardDraft } from '../../store/effects/drafts';
 import ActionButton from '../kit/ActionButton';
+import MenuRow from '../kit/MenuRow';
 import Notice from '../kit/Notice';
 import Row from '../kit/Row';
 import Slab from '../kit/Slab';
@@ -44,6 +45,14 @@ export default function HoldingCard({ listing, onMore }: Props): ReactElement {
         </Notice>
       )}
       {!!listing.publishedAt && <Interest listing={listing} />}
+      {listing.enquiryCount > 0 && (
+        <MenuRow
+          icon="chatbubbles-outline"
+          tone="good"
+          label={t('messages.enquiries')}
+          onPress={() => navigation.navigate('Enquiries', { listingId })}
+        />
+      )}
       <Row>
         <ActionButton
           fill

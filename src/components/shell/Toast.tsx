@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { toastEnded } from '../../store/slices/toastSlice';
 import Icon from '../kit/Icon';
 import Words from '../kit/Words';
+import { FLOATING_BAR } from './floatingBar';
 
 const SHOWN_FOR = { success: 3 * SECOND, warning: 6 * SECOND, error: 6 * SECOND };
 
@@ -42,17 +43,5 @@ export default function Toast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: theme.space.lg,
-    right: theme.space.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.sm,
-    padding: theme.space.md,
-    borderRadius: theme.radius.tile,
-    backgroundColor: theme.colors.nightRaised,
-    boxShadow: theme.shadow.raised,
-    pointerEvents: 'none',
-  },
+  toast: { ...FLOATING_BAR, pointerEvents: 'none' },
 });

@@ -30,6 +30,10 @@ export const refusals = inEveryLanguage({
     shortlistFull: 'Your shortlist holds 100 homes. Remove one to add another.',
     noLocation: 'Your location is not available. Type the place instead.',
     cameraFailed: 'The camera is not working.',
+    ownListing: 'This is your own listing.',
+    listingNotLive: 'This listing is no longer available.',
+    blocked: 'You cannot message this person.',
+    threadLimit: 'You have started 30 conversations today. You can start more tomorrow.',
   },
   hi: {
     unreachable: 'पक्का से संपर्क नहीं हो सका। इंटरनेट जाँचकर फिर कोशिश करें।',
@@ -59,6 +63,10 @@ export const refusals = inEveryLanguage({
     shortlistFull: 'आपकी शॉर्टलिस्ट में 100 घर हैं। नया जोड़ने के लिए एक हटाएँ।',
     noLocation: 'आपकी लोकेशन नहीं मिली। जगह खुद लिखें।',
     cameraFailed: 'कैमरा काम नहीं कर रहा।',
+    ownListing: 'यह आपकी अपनी लिस्टिंग है।',
+    listingNotLive: 'यह लिस्टिंग अब उपलब्ध नहीं है।',
+    blocked: 'आप इन्हें संदेश नहीं भेज सकते।',
+    threadLimit: 'आज आपने 30 बातचीत शुरू की हैं। कल और कर सकते हैं।',
   },
   te: {
     unreachable: 'పక్కాకు కనెక్ట్ కాలేకపోయాం. ఇంటర్నెట్ చూసి మళ్లీ ప్రయత్నించండి.',
@@ -88,5 +96,9 @@ export const refusals = inEveryLanguage({
     shortlistFull: 'మీ షార్ట్‌లిస్ట్‌లో 100 ఇళ్లు ఉన్నాయి. మరొకటి చేర్చడానికి ఒకటి తీసేయండి.',
     noLocation: 'మీ లొకేషన్ అందుబాటులో లేదు. ప్రదేశాన్ని టైప్ చేయండి.',
     cameraFailed: 'కెమెరా పనిచేయడం లేదు.',
+    ownListing: 'ఇది మీ సొంత లిస్టింగ్.',
+    listingNotLive: 'ఈ లిస్టింగ్ ఇప్పుడు అందుబాటులో లేదు.',
+    blocked: 'మీరు వీరికి సందేశం పంపలేరు.',
+    threadLimit: 'ఈరోజు 30 సంభాషణలు మొదలుపెట్టారు. రేపు మరిన్ని మొదలుపెట్టవచ్చు.',
   },
 });

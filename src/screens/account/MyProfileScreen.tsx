@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import LanguageChoice from '../../components/account/LanguageChoice';
 import LegalLinks from '../../components/account/LegalLinks';
+import NotificationToggles from '../../components/account/NotificationToggles';
 import ProfileBand from '../../components/account/ProfileBand';
 import RoleChoice from '../../components/account/RoleChoice';
 import SellingRows from '../../components/account/SellingRows';
@@ -36,7 +37,13 @@ export default function MyProfileScreen(): ReactElement {
           <LanguageChoice />
         </Field>
       </Slab>
-      <Slab>
+      <NotificationToggles />
+      <Slab gap="lg">
+        <MenuRow
+          icon="ban-outline"
+          label={t('profile.blockedUsers')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
         <SignOutRow />
       </Slab>
       <LegalLinks />

@@ -16,6 +16,8 @@ import Heart from '../../components/listing/Heart';
 import MapSlab from '../../components/listing/MapSlab';
 import SellerSlab from '../../components/listing/SellerSlab';
 import StatusPill from '../../components/listing/StatusPill';
+import MessageSellerButton from '../../components/messages/MessageSellerButton';
+import { useProfile } from '../../contexts/ProfileContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useListing } from '../../hooks/useListing';
 import { useViewCount } from '../../hooks/useViewCount';
@@ -26,6 +28,7 @@ export default function ListingScreen({ route }: ScreenProps<'Listing'>): ReactE
   const lang = useLanguage();
   const { listingId } = route.params;
   const { query, listing, at } = useListing(listingId);
+  const userId = useProfile().id;
   useViewCount(listingId);
 
   if (!listing) {
@@ -41,9 +44,11 @@ export default function ListingScreen({ route }: ScreenProps<'Listing'>): ReactE
   }
 
   const isLive = listing.status === 'live';
-  const actions = listing.isNewLaunch && (
+  const isOwn = listing.sellerId === userId;
+  const actions = (listing.isNewLaunch || !isOwn) && (
     <Row>
-      <CompareButton listing={listing} />
+      {listing.isNewLaunch && <CompareButton listing={listing} />}
+      {!isOwn && <MessageSellerButton listingId={listingId} />}
     </Row>
   );
   return (

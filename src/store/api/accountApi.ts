@@ -1,6 +1,6 @@
 import type { CallInput } from '../../../domain/calls/contract';
 import type { SellerApplication } from '../../../domain/sellerApplication';
-import { signInWithCode } from '../../services/account';
+import { changeProfile, signInWithCode, type ProfileChange } from '../../services/account';
 import { watchDocument } from '../../services/documents';
 import { api } from './api';
 import { calling, watching, writing } from './endpointKinds';
@@ -10,6 +10,7 @@ export const {
   useSignInMutation,
   useCreateProfileMutation,
   useChooseRoleMutation,
+  useChangeProfileMutation,
   useApplicationQuery,
   useApplyAsSellerMutation,
   usePaperLinkQuery,
@@ -23,6 +24,11 @@ export const {
     }),
     createProfile: build.mutation({ queryFn: calling('createProfile') }),
     chooseRole: build.mutation({ queryFn: calling('chooseRole') }),
+    changeProfile: build.mutation({
+      queryFn: writing(({ firebase }, { userId, ...change }: ProfileChange & { userId: string }) =>
+        changeProfile(firebase, userId, change),
+      ),
+    }),
     application: build.query<SellerApplication | null, string>(
       watching(({ firebase }, userId: string) =>
         watchDocument<SellerApplication>(firebase, `sellerApplications/${userId}`),

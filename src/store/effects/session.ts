@@ -7,10 +7,11 @@ import { api } from '../api/api';
 import type { RootState } from '../rootReducer';
 import { profileReceived, userChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../storeTypes';
+import { subscribeToPush, unregisterPush } from './push';
 import { followShortlist } from './shortlist';
 
 /** What runs for as long as a member is signed in. The rules deny all of it without a profile. */
-const FOLLOWERS = [followShortlist];
+const FOLLOWERS = [followShortlist, subscribeToPush];
 
 const followUser =
   (userId: string): AppThunk<Stop> =>
@@ -59,11 +60,14 @@ export const followSession =
     };
   };
 
-export const hasUnsentWork = ({ drafts, attachments }: RootState): boolean =>
+export const hasUnsentWork = ({ drafts, attachments, outbox }: RootState): boolean =>
+  outbox.some(({ status }) => status !== 'sent') ||
   Object.values(drafts).some(draft => draft.unsaved > 0) ||
   attachments.some(({ formId, uploadState }) => !drafts[formId] || uploadState !== 'done');
 
 export const endSession =
   (): AppThunk<Promise<void>> =>
-  (_, __, { firebase }) =>
-    signOut(firebase.auth);
+  async (dispatch, _, { firebase }) => {
+    await dispatch(unregisterPush());
+    await signOut(firebase.auth);
+  };

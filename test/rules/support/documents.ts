@@ -17,6 +17,7 @@ export const userDocument = (id, changes = {}) => ({
   sellerKind: null,
   verifiedName: null,
   lang: 'en',
+  mutedTopics: [],
   termsAcceptedAt: EARLIER,
   createdAt: EARLIER,
   deletedAt: null,

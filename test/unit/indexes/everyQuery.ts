@@ -28,6 +28,7 @@ const SEARCHES = everyCombination({
 /** For the builders whose arguments change the query's shape. */
 const ARGUMENTS = {
   searchQueries: SEARCHES.map(search => [search, null]),
+  buildInboxQuery: [[{}], [{ listingId: 'flat' }]],
   partsOfListing: [
     ['media', {}],
     ['papers', {}],

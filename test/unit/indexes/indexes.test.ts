@@ -55,5 +55,5 @@ test('outside domain/queries, a query has equalities only', () => {
     .filter(
       file => /\.tsx?$/.test(file) && needsAnIndex.test(readFileSync(join(ROOT, file), 'utf8')),
     );
-  expect(builders).toEqual(['src/services/documents.ts']);
+  expect(builders).toEqual(['src/services/documents.ts', 'functions/src/helpers/buildQuery.ts']);
 });

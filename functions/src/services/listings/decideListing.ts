@@ -2,19 +2,21 @@ import type { CallInput, CallResult } from '../../../../domain/calls/contract';
 import { statusAfter, TRANSITIONS } from '../../../../domain/listing/lifecycle';
 import { judge } from '../../../../domain/listing/review';
 import { Refusal } from '../../../../domain/refusal';
+import { createReviewNotification } from '../../../../domain/wording/notifications';
 import { describeRejection } from '../../../../domain/wording/rejection';
 import { isRepeatedDecision, recordDecision, type Decision } from '../../helpers/auditLog';
 import { timestampNow, type Context } from '../../helpers/context';
 import type { Member } from '../accounts';
+import { notifyUser } from '../notifications';
 
-export function decideListing(
+export async function decideListing(
   context: Context,
   reviewer: Member,
   { listingId, revision, ...review }: CallInput<'decideListing'>,
 ): Promise<CallResult<'decideListing'>> {
   const { listings, verifications } = context.collections;
   const ref = listings.doc(listingId);
-  return context.db.runTransaction(async transaction => {
+  const outcome = await context.db.runTransaction(async transaction => {
     const listing = (await transaction.get(ref)).data();
     if (!listing || listing.status === 'draft') throw new Refusal('notFound');
     if (listing.sellerId === reviewer.id) throw new Refusal('ownCase');
@@ -59,6 +61,12 @@ export function decideListing(
       reviewerId: reviewer.id,
     });
     recordDecision(context, transaction, decision, now);
-    return { status };
+    return { status, decided: { listing, rejection } };
   });
+
+  if (outcome.decided) {
+    const { listing, rejection } = outcome.decided;
+    await notifyUser(context, listing.sellerId, createReviewNotification(listing, rejection));
+  }
+  return { status: outcome.status };
 }

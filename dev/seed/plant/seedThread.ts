@@ -1,0 +1,44 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { inGroups } from '../../../domain/lists';
+import type { Message } from '../../../domain/messaging/message';
+import { MINUTE } from '../../../domain/time';
+import type { Member } from '../../../functions/src/services/accounts';
+import { openThread } from '../../../functions/src/services/messaging/openThread';
+import { processMessage } from '../../../functions/src/services/messaging/processMessage';
+import { seedContext } from './context';
+
+const BATCH_SIZE = 500;
+
+interface ThreadPlan {
+  buyer: Member;
+  listingId: string;
+  /** Oldest first. The parties alternate, starting with the buyer. */
+  texts: string[];
+}
+
+/** Stores a conversation in which only the last message is unread, and returns its id. */
+export async function seedThread({ buyer, listingId, texts }: ThreadPlan): Promise<string> {
+  const context = seedContext();
+  const { db, collections, ports } = context;
+  const { threadId } = await openThread(context, buyer, { listingId });
+  const sellerId: string = (await collections.threads.doc(threadId).get()).get('sellerId');
+  const now = ports.now();
+
+  const messages = texts.map((text, index): Message<Timestamp> => {
+    const sentAt = Timestamp.fromMillis(now - (texts.length - index) * MINUTE);
+    const [senderId, recipientId] = index % 2 ? [sellerId, buyer.id] : [buyer.id, sellerId];
+    const message = { id: `message-${index}`, threadId, senderId, recipientId, text, sentAt };
+    return index < texts.length - 1
+      ? { ...message, readAt: sentAt, isProcessed: true }
+      : { ...message, readAt: null };
+  });
+  for (const group of inGroups(messages, BATCH_SIZE)) {
+    const batch = db.batch();
+    for (const message of group)
+      batch.set(collections.getMessages(threadId).doc(message.id), message);
+    await batch.commit();
+  }
+  const lastMessage = messages.at(-1);
+  if (lastMessage) await processMessage(context, lastMessage);
+  return threadId;
+}

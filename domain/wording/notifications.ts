@@ -1,0 +1,85 @@
+import { inEveryLanguage } from '../language';
+import { formatLink } from '../links';
+import type { Listing } from '../listing/listing';
+import type { Rejection } from '../listing/review';
+import { createPreview, type Message } from '../messaging/message';
+import { getParty, type Thread } from '../messaging/thread';
+import type { Notification } from '../push';
+import { wordSummary } from './figures';
+import { describeRejection } from './rejection';
+
+const TEXTS = inEveryLanguage({
+  en: {
+    enquiry: 'New enquiry',
+    live: 'Your listing is live',
+    rejected: 'Your listing was not approved',
+    verified: 'You are a verified seller',
+    verifiedBody: 'You can submit listings now.',
+    refused: 'We could not verify you',
+  },
+  hi: {
+    enquiry: 'नई पूछताछ',
+    live: 'आपकी लिस्टिंग लाइव है',
+    rejected: 'आपकी लिस्टिंग मंज़ूर नहीं हुई',
+    verified: 'आप सत्यापित विक्रेता हैं',
+    verifiedBody: 'अब आप लिस्टिंग भेज सकते हैं।',
+    refused: 'आपका सत्यापन नहीं हो सका',
+  },
+  te: {
+    enquiry: 'కొత్త ఎంక్వైరీ',
+    live: 'మీ లిస్టింగ్ లైవ్‌లో ఉంది',
+    rejected: 'మీ లిస్టింగ్ ఆమోదం పొందలేదు',
+    verified: 'మీరు ధృవీకరించిన విక్రేత',
+    verifiedBody: 'ఇప్పుడు లిస్టింగ్‌లు పంపవచ్చు.',
+    refused: 'మిమ్మల్ని ధృవీకరించలేకపోయాం',
+  },
+});
+
+type ListingSummary = Pick<Listing, 'id' | 'type' | 'bhk' | 'locality'>;
+
+/** `thread` is as it was before `message`. */
+export function createMessageNotification(
+  thread: Omit<Thread, 'lastMessageAt'>,
+  { senderId, text }: Pick<Message, 'senderId' | 'text'>,
+): Notification {
+  const senderName = thread.names[getParty(thread, senderId)] ?? '';
+  const preview = createPreview(text);
+  return {
+    topic: 'messages',
+    url: formatLink('thread', thread.id),
+    format: lang =>
+      thread.lastMessage
+        ? { title: senderName, body: preview }
+        : {
+            title: `${TEXTS[lang].enquiry}: ${wordSummary(thread.listing, lang)}`,
+            body: `${senderName}: ${preview}`,
+          },
+  };
+}
+
+export function createReviewNotification(
+  listing: ListingSummary,
+  rejection: Rejection | null,
+): Notification {
+  return {
+    topic: 'reviews',
+    url: rejection ? formatLink('dashboard') : formatLink('listing', listing.id),
+    format(lang) {
+      const summary = wordSummary(listing, lang);
+      return rejection
+        ? { title: TEXTS[lang].rejected, body: `${summary}. ${describeRejection(rejection, lang)}` }
+        : { title: TEXTS[lang].live, body: summary };
+    },
+  };
+}
+
+export function createVerificationNotification(refuseReason: string | null): Notification {
+  return {
+    topic: 'reviews',
+    url: formatLink('verification'),
+    format: lang =>
+      refuseReason === null
+        ? { title: TEXTS[lang].verified, body: TEXTS[lang].verifiedBody }
+        : { title: TEXTS[lang].refused, body: refuseReason },
+  };
+}

@@ -1,0 +1,18 @@
+import type { Query } from 'firebase-admin/firestore';
+import type { QuerySpec } from '../../../domain/queries/querySpec';
+import type { Context } from './context';
+
+/** Turns a description from domain/queries into an Admin SDK query. */
+export function buildQuery<Data>({ db }: Context, spec: QuerySpec): Query<Data> {
+  let query: Query = spec.acrossParents ? db.collectionGroup(spec.from) : db.collection(spec.from);
+  for (const [field, operator, value] of spec.where ?? [])
+    query = query.where(field, operator, value);
+  for (const ordering of spec.orderBy ?? []) query = query.orderBy(...ordering);
+  if (spec.startAfter) query = query.startAfter(...spec.startAfter);
+  if (spec.limit) query = query.limit(spec.limit);
+  return query as Query<Data>;
+}
+
+export async function readRows<Data>(query: Query<Data>): Promise<Data[]> {
+  return (await query.get()).docs.map(doc => doc.data());
+}

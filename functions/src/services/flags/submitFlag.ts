@@ -1,0 +1,54 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { CallInput } from '../../../../domain/calls/contract';
+import type { FlagEvidence, FlagKind } from '../../../../domain/flags';
+import type { Message } from '../../../../domain/messaging/message';
+import { getCounterpart } from '../../../../domain/messaging/thread';
+import { buildMessagesQuery } from '../../../../domain/queries/messageQueries';
+import { buildQuery, readRows } from '../../helpers/buildQuery';
+import { timestampNow, type Context } from '../../helpers/context';
+import { deriveId } from '../../helpers/deriveId';
+import type { Member } from '../accounts';
+import { requireOwnThread } from '../messaging/requireOwnThread';
+
+type EvidenceReader = (
+  context: Context,
+  reporterId: string,
+  subjectId: string,
+) => Promise<FlagEvidence>;
+
+const readThreadEvidence: EvidenceReader = async (context, reporterId, threadId) => {
+  const thread = requireOwnThread(
+    (await context.collections.threads.doc(threadId).get()).data(),
+    reporterId,
+  );
+  const messages = await readRows(
+    buildQuery<Message<Timestamp>>(context, buildMessagesQuery(threadId)),
+  );
+  return {
+    accusedId: getCounterpart(thread, reporterId).id,
+    listingId: thread.listingId,
+    excerpt: messages
+      .reverse()
+      .map(({ senderId, text }) => ({ isFromReporter: senderId === reporterId, text })),
+  };
+};
+
+const EVIDENCE_READERS: Record<FlagKind, EvidenceReader> = { thread: readThreadEvidence };
+
+/** A user has one open flag for each subject. Reporting it again replaces that flag. */
+export async function submitFlag(
+  context: Context,
+  { id: reporterId }: Member,
+  input: CallInput<'submitFlag'>,
+): Promise<void> {
+  const evidence = await EVIDENCE_READERS[input.kind](context, reporterId, input.subjectId);
+  const id = deriveId(input.kind, input.subjectId, reporterId);
+  await context.collections.flags.doc(id).set({
+    ...input,
+    ...evidence,
+    id,
+    reporterId,
+    status: 'pending',
+    submittedAt: timestampNow(context),
+  });
+}

@@ -1,0 +1,59 @@
+import type { CallInput, CallResult } from '../../../../domain/calls/contract';
+import { MAX_NEW_THREADS_PER_DAY } from '../../../../domain/messaging/message';
+import { createListingSnapshot } from '../../../../domain/messaging/thread';
+import { Refusal } from '../../../../domain/refusal';
+import { DAY } from '../../../../domain/time';
+import type { Context } from '../../helpers/context';
+import { deriveId } from '../../helpers/deriveId';
+import { allowance } from '../../helpers/throttle';
+import type { Member } from '../accounts';
+
+export async function assertNotBlocked(
+  { db, collections }: Context,
+  userId: string,
+  otherId: string,
+): Promise<void> {
+  const blocks = await db.getAll(
+    collections.getBlocks(userId).doc(otherId),
+    collections.getBlocks(otherId).doc(userId),
+  );
+  if (blocks.some(block => block.exists)) throw new Refusal('blocked');
+}
+
+export async function openThread(
+  context: Context,
+  buyer: Member,
+  { listingId }: CallInput<'openThread'>,
+): Promise<CallResult<'openThread'>> {
+  const { threads, listings } = context.collections;
+  const threadRef = threads.doc(deriveId(listingId, buyer.id));
+  const dailyLimit = allowance(context, `${buyer.id}_newThreads`, MAX_NEW_THREADS_PER_DAY, DAY);
+
+  await context.db.runTransaction(async transaction => {
+    const existing = (await transaction.get(threadRef)).data();
+    if (existing?.lastMessage) return;
+    // Read outside the transaction, so that buyers do not lock a popular listing.
+    const listing = (await listings.doc(listingId).get()).data();
+    if (listing?.status !== 'live') throw new Refusal('listingNotLive');
+    if (listing.sellerId === buyer.id) throw new Refusal('ownListing');
+    if (existing) return;
+    await assertNotBlocked(context, buyer.id, listing.sellerId);
+    const usage = (await transaction.get(dailyLimit.ref)).data();
+    if (dailyLimit.waitAfter(usage) > 0) throw new Refusal('threadLimit');
+
+    transaction.set(dailyLimit.ref, dailyLimit.oneUse, { merge: true });
+    transaction.create(threadRef, {
+      id: threadRef.id,
+      listingId,
+      listing: createListingSnapshot(listing),
+      buyerId: buyer.id,
+      sellerId: listing.sellerId,
+      names: { buyer: buyer.name, seller: listing.sellerName },
+      visibleTo: [],
+      lastMessage: null,
+      lastMessageAt: null,
+      unreadCounts: { buyer: 0, seller: 0 },
+    });
+  });
+  return { threadId: threadRef.id };
+}
