@@ -1,3 +1,5 @@
+const esmOnlyPackages = ['@audio', '@wasm-audio-decoders', 'opus-decoder', 'simple-yenc'];
+
 const onNode = name => ({
   displayName: name,
   testEnvironment: 'node',
@@ -11,9 +13,12 @@ const onNode = name => ({
           ['@babel/preset-env', { targets: { node: 'current' } }],
           '@babel/preset-typescript',
         ],
+        // The AAC decoder reads import.meta.url, which CommonJS lacks.
+        plugins: ['babel-plugin-transform-import-meta'],
       },
     ],
   },
+  transformIgnorePatterns: [`node_modules/(?!(${esmOnlyPackages.join('|')})/)`],
   setupFiles: ['<rootDir>/test/support/seedProperties.ts'],
 });
 
