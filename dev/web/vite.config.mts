@@ -7,6 +7,8 @@ const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export default defineConfig({
   root: here('.'),
   appType: 'mpa',
+  // The panel shows which speech models the functions use.
+  envPrefix: ['VITE_', 'SPEECH_MODELS_DIRECTORY'],
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
   // Pre-bundling would skip the Babel plugin that its worklets need.
   optimizeDeps: {

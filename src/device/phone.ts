@@ -14,6 +14,7 @@ import { pickers } from './pickers';
 import { places } from './places';
 import { vibrate } from './vibrate';
 import VideoView from './VideoView';
+import { startVoiceRecording } from './voiceRecording';
 
 interface Phone extends Pick<Services, 'device' | 'storage'> {
   persistence: Persistence;
@@ -32,6 +33,7 @@ export function openPhone({ googleMapsKey }: { googleMapsKey: string }): Phone {
       vibrate,
       permissions,
       places,
+      startVoiceRecording,
       PdfView,
       VideoView,
       CameraView,

@@ -55,6 +55,11 @@ export interface Recording {
   finished: Promise<PickedFile>;
 }
 
+export interface VoiceRecording {
+  /** Releases the microphone, deletes the file and resolves to the clip as base64. Safe to repeat. */
+  stop(): Promise<string>;
+}
+
 export interface Shutter {
   takePhoto(): Promise<PickedFile>;
   record(): Promise<Recording>;
@@ -100,6 +105,11 @@ export interface Device {
   vibrate: (outcome: 'success' | 'warning' | 'error') => void;
   permissions: Permissions;
   places: Places;
+  /**
+   * Needs the microphone permission, and `stop` to have been called on the previous recording.
+   * There is no duration limit. On Android, `stop` rejects if no audio has been captured yet.
+   */
+  startVoiceRecording(): Promise<VoiceRecording>;
   /** Each view fills its parent. */
   PdfView: ComponentType<FileViewProps>;
   /** Plays for as long as it is rendered. */

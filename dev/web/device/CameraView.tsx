@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { JPEG } from '../../../domain/files';
 import type { CameraViewProps } from '../../../src/services/device';
+import { getMicrophoneSource } from './microphoneSource';
 import { asPicked } from './pickers';
 import { closeStream, recordStream } from './recordStream';
 
@@ -18,7 +19,8 @@ export default function CameraView({
     const video = screen.current;
     const opening = navigator.mediaDevices.getUserMedia({
       video: { facingMode: facing === 'back' ? 'environment' : 'user', width: 1280 },
-      audio: withSound,
+      // With a sample clip selected, `withSound` does not imply the browser's permission.
+      audio: withSound && getMicrophoneSource() === 'hardware',
     });
     opening.then(
       stream => video && (video.srcObject = stream),

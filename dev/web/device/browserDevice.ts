@@ -7,6 +7,7 @@ import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { places } from './places';
 import VideoView from './VideoView';
+import { startVoiceRecording } from './voiceRecording';
 
 const VIBRATIONS = { success: [20], warning: [20, 60, 20], error: [30, 50, 30, 50, 30] };
 
@@ -18,6 +19,7 @@ export function createBrowserDevice(phoneName: string): Device {
     vibrate: outcome => navigator.vibrate?.(VIBRATIONS[outcome]),
     permissions,
     places,
+    startVoiceRecording,
     PdfView,
     VideoView,
     CameraView,

@@ -1,4 +1,5 @@
 import type { Permissions } from '../../../src/services/device';
+import { getMicrophoneSource } from './microphoneSource';
 import { places } from './places';
 import { closeStream } from './recordStream';
 
@@ -25,6 +26,8 @@ const ASK = {
 
 export const permissions: Permissions = {
   async check(name) {
+    // A sample clip needs no permission from the browser.
+    if (name === 'microphone' && getMicrophoneSource() !== 'hardware') return true;
     const { state } = await navigator.permissions.query({
       name: name === 'location' ? 'geolocation' : name,
     });

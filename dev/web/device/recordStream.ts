@@ -5,8 +5,8 @@ import { asPicked } from './pickers';
 export const closeStream = (stream: MediaStream): void =>
   stream.getTracks().forEach(track => track.stop());
 
-export function recordStream(stream: MediaStream): Recording {
-  const recorder = new MediaRecorder(stream);
+export function recordStream(stream: MediaStream, options?: MediaRecorderOptions): Recording {
+  const recorder = new MediaRecorder(stream, options);
   const startedAt = Date.now();
   const finished = new Promise<PickedFile>((resolve, reject) => {
     recorder.onerror = reject;

@@ -5,6 +5,7 @@ import InboxSection from './InboxSection';
 import PhoneFrame from './PhoneFrame';
 import { SCREEN_SIZES, type Desk } from './phones';
 import PhonesSection from './PhonesSection';
+import VoiceSection from './VoiceSection';
 
 export default function Preview(): ReactElement {
   const [desk, setDesk] = useState<Desk>({ phones: [1], chosen: 1, size: SCREEN_SIZES[0] });
@@ -27,6 +28,7 @@ export default function Preview(): ReactElement {
         <PhonesSection desk={desk} onChange={setDesk} />
         <AccountsSection desk={desk} onChoose={chosen => setDesk({ ...desk, chosen })} />
         <InboxSection />
+        <VoiceSection />
       </aside>
     </div>
   );
