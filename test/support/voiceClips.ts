@@ -15,7 +15,11 @@ export const readClip = fileName => readFileSync(getClipPath(fileName));
 const importMediabunny = () => import('mediabunny');
 
 /** Loops a sample clip's packets. A `timestampScale` below 1 makes the file understate its duration. */
-export async function buildLoopedClip(fileName, durationSec, { timestampScale = 1 } = {}) {
+export async function buildLoopedClip(
+  fileName,
+  durationSec,
+  { timestampScale = 1, mp4Options = {} } = {},
+) {
   const mediabunny = await importMediabunny();
   const input = new mediabunny.Input({
     source: new mediabunny.BufferSource(readClip(fileName)),
@@ -31,7 +35,7 @@ export async function buildLoopedClip(fileName, durationSec, { timestampScale = 
 
   const format = fileName.endsWith('.webm')
     ? new mediabunny.WebMOutputFormat()
-    : new mediabunny.Mp4OutputFormat();
+    : new mediabunny.Mp4OutputFormat(mp4Options);
   const output = new mediabunny.Output({ format, target: new mediabunny.BufferTarget() });
   const source = new mediabunny.EncodedAudioPacketSource(await track.getCodec());
   output.addAudioTrack(source);
@@ -47,7 +51,7 @@ export async function buildLoopedClip(fileName, durationSec, { timestampScale = 
   return Buffer.from(output.target.buffer);
 }
 
-/** A 16-bit WAV file. `getSample(timeSec, channelIndex)` returns a value from -1 to 1. */
+/** A 32-bit float WAV file of the values of `getSample(timeSec, channelIndex)`. */
 export async function buildWav({
   durationSec = 1,
   sampleRate = 16_000,
@@ -55,22 +59,21 @@ export async function buildWav({
   getSample = () => 0,
 }) {
   const mediabunny = await importMediabunny();
-  const samples = Int16Array.from(
+  const samples = Float32Array.from(
     { length: Math.round(durationSec * sampleRate) * channelCount },
-    (_, index) =>
-      0x7fff * getSample(Math.floor(index / channelCount) / sampleRate, index % channelCount),
+    (_, index) => getSample(Math.floor(index / channelCount) / sampleRate, index % channelCount),
   );
   const output = new mediabunny.Output({
     format: new mediabunny.WavOutputFormat(),
     target: new mediabunny.BufferTarget(),
   });
-  const source = new mediabunny.EncodedAudioPacketSource('pcm-s16');
+  const source = new mediabunny.EncodedAudioPacketSource('pcm-f32');
   output.addAudioTrack(source);
   await output.start();
   await source.add(
     new mediabunny.EncodedPacket(new Uint8Array(samples.buffer), 'key', 0, durationSec),
     {
-      decoderConfig: { codec: 'pcm-s16', sampleRate, numberOfChannels: channelCount },
+      decoderConfig: { codec: 'pcm-f32', sampleRate, numberOfChannels: channelCount },
     },
   );
   await output.finalize();

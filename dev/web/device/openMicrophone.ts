@@ -12,7 +12,7 @@ const CLIP_URLS: Record<Language, string> = {
 
 let audioContext: AudioContext | undefined;
 
-/** The stream carries the clip once, then silence. */
+/** The clip plays once, into the stream and not through the speakers. */
 async function streamClip(url: string): Promise<MediaStream> {
   audioContext ??= new AudioContext();
   await audioContext.resume();

@@ -44,7 +44,7 @@ export default function VoiceSection(): ReactElement {
       <p className="note" aria-live="polite">
         {selectedSource === 'hardware'
           ? 'The phones hear your real microphone. Choose a language to play them a sample clip instead.'
-          : 'The phones hear a sample clip that asks for a 2 BHK flat in Gachibowli under ₹50 lakh. Hold the advisor’s microphone button until the clip ends, about 5 seconds.'}
+          : 'The phones hear a sample clip that asks for a 2 BHK flat in Gachibowli under ₹50 lakh; you won’t hear it. Hold the advisor’s microphone button until the clip ends, about 5 seconds.'}
       </p>
     </Section>
   );

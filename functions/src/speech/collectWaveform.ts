@@ -10,6 +10,11 @@ function downmixToMono([left = new Float32Array(), right]: Float32Array[]): Floa
   return right ? left.map((sample, index) => (sample + (right[index] ?? 0)) / 2) : left;
 }
 
+/** sherpa-onnx aborts the process on a sample that is NaN or large enough to overflow. */
+function clampSample(sample: number): number {
+  return Number.isNaN(sample) ? 0 : Math.max(-1, Math.min(1, sample));
+}
+
 /** Concatenates `chunks` as mono. Enforces the limits again, because a header can be wrong. */
 export async function collectWaveform(chunks: AsyncIterable<AudioChunk>): Promise<Waveform> {
   let buffer: Waveform | undefined;
@@ -20,7 +25,7 @@ export async function collectWaveform(chunks: AsyncIterable<AudioChunk>): Promis
     if (sampleRate !== buffer.sampleRate) {
       throw new Error(`sampleRate changed from ${buffer.sampleRate} to ${sampleRate}.`);
     }
-    const samples = downmixToMono(channelData);
+    const samples = downmixToMono(channelData).map(clampSample);
     assertDurationWithinLimit((sampleCount + samples.length) / sampleRate);
     buffer.samples.set(samples, sampleCount);
     sampleCount += samples.length;

@@ -35,6 +35,20 @@ describe('decodeClip', () => {
     },
   );
 
+  it.each([
+    [NaN, 0],
+    [1e38, 1],
+    [-Infinity, -1],
+  ])('clamps the sample %d to %d', async (sample, expected) => {
+    const { samples } = await decodeClip(await buildWav({ getSample: () => sample }));
+    expect(samples[0]).toBe(expected);
+  });
+
+  it('rejects a fragmented MP4 file', async () => {
+    const clip = await buildLoopedClip('te.m4a', 2, { mp4Options: { fastStart: 'fragmented' } });
+    expect(await getProblem(clip)).toBe('clipUnreadable');
+  });
+
   it('averages stereo channels', async () => {
     const clip = await buildWav({
       channelCount: 2,
