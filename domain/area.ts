@@ -1,4 +1,4 @@
-import { readTerms, tidyQuantity, totalOf, unitTable } from './figures';
+import { findUnit, readTerms, tidyQuantity, totalOf, unitTable } from './figures';
 
 export type AreaProblem = 'areaUnreadable' | 'areaRegionalUnit';
 
@@ -29,6 +29,8 @@ const GAJ = [
   'gajam',
   'gajalu',
   'gajaalu',
+  'gajala',
+  'gajaala',
   'गज',
   'గజం',
   'గజము',
@@ -70,6 +72,9 @@ const UNITS = unitTable([
   { size: SQFT_PER_ACRE, spellings: ['ac', 'acre', 'acres', 'ekad', 'ekaram', 'ekaralu'] },
   { size: SQFT_PER_ACRE, spellings: ['एकड़', 'ఎకరం', 'ఎకరము', 'ఎకరా', 'ఎకరాలు', 'ఎకరాల'] },
 ]);
+
+/** Square feet per unit, or undefined if `name` is not an area unit. */
+export const findAreaUnit = (name: string): number | undefined => findUnit(name, UNITS);
 
 // Their size differs from district to district, so any conversion could be wrong.
 const REGIONAL_UNIT = /\d ?(?:ankan|b(?:i|ee)gh|अंकण|ब[िी]घ|అంకణ|బ[ిీ][ఘగ])/;

@@ -6,7 +6,7 @@ export type Term = { figure: number; hasDecimals: boolean; unit: number | null }
 export type UnitTable = ReadonlyMap<string, number>;
 
 const MAX_LENGTH = 100;
-const DIGIT_RUN = /(\d(?:[\d,. ]*\d)?)/;
+export const DIGIT_RUN = /(\d(?:[\d,. ]*\d)?)/;
 // Ungrouped, or grouped throughout in the Indian or the Western way.
 const WELL_GROUPED = /^(?:\d+|[1-9]\d?(?:,\d\d)+,\d{3}|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d+)?$/;
 const JOINER = /(?:,| and| और| మరియు) $/;
@@ -41,15 +41,25 @@ export function unitTable(
   );
 }
 
-function readTerm(digits: string, word: string, units: UnitTable): Term | null {
+export function findUnit(word: string, units: UnitTable): number | undefined {
+  return units.get(spellingKey(word));
+}
+
+/** The value of `digits`, grouped by commas or spaces; null if the grouping is malformed. */
+export function parseDigits(digits: string): number | null {
   const grouped = digits.replace(digits.includes(',') ? / ?, ?/g : / /g, ',');
-  const key = spellingKey(word.replace(JOINER, ''));
-  const unit = key === '' ? null : units.get(key);
-  // The stop in "1 cr .5 l" could close the unit or open the next figure.
-  if (unit === undefined || word.endsWith(' .') || !WELL_GROUPED.test(grouped)) {
+  return WELL_GROUPED.test(grouped) ? Number(grouped.replace(/,/g, '')) : null;
+}
+
+function readTerm(digits: string, word: string, units: UnitTable): Term | null {
+  const figure = parseDigits(digits);
+  const unitName = word.replace(JOINER, '');
+  const unit = spellingKey(unitName) === '' ? null : findUnit(unitName, units);
+  // The period in "1 acre .5 gunta" could end the unit or start the next figure.
+  if (unit === undefined || word.endsWith(' .') || figure === null) {
     return null;
   }
-  return { figure: Number(grouped.replace(/,/g, '')), hasDecimals: grouped.includes('.'), unit };
+  return { figure, hasDecimals: digits.includes('.'), unit };
 }
 
 function sizeOf({ figure, unit }: Term): number {
@@ -57,7 +67,7 @@ function sizeOf({ figure, unit }: Term): number {
 }
 
 /** True of "1 crore" and "20 lakh"; false of two separate amounts, such as the ends of a range. */
-function continues(previous: Term, next: Term): boolean {
+export function isContinuation(previous: Term, next: Term): boolean {
   const room = previous.unit ?? 1;
   return !previous.hasDecimals && (next.unit ?? 1) < room && sizeOf(next) < room;
 }
@@ -73,7 +83,7 @@ export function readTerms(tidied: string, units: UnitTable): Term[] | null {
     const [digits = '', word = ''] = parts.slice(at);
     const term = readTerm(digits, word, units);
     const previous = terms.at(-1);
-    if (!term || (previous && !continues(previous, term))) {
+    if (!term || (previous && !isContinuation(previous, term))) {
       return null;
     }
     terms.push(term);
