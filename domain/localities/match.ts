@@ -4,7 +4,7 @@ import { consonantsOf, phoneticKey } from './phonetic';
 import { soundDistance } from './soundDistance';
 import { spellingIndex, type Spelling } from './spellings';
 
-function soleLocality(spellings: readonly Spelling[] = []): Locality | null {
+export function soleLocality(spellings: readonly Spelling[] = []): Locality | null {
   const first = spellings[0]?.locality;
   return first && spellings.every(({ locality }) => locality === first) ? first : null;
 }

@@ -1,5 +1,5 @@
 import { parsePrice } from '../../domain/money';
-import { readJsonLines } from './jsonLines';
+import { readJsonLines } from '../support/jsonLines';
 
 const [path] = process.argv.slice(2);
 if (!path) {
