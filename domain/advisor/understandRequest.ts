@@ -1,8 +1,9 @@
+import { CRORE } from '../numbers/types';
 import { detectIntent } from './parsing/detectIntent';
 import { detectLanguage } from './parsing/detectLanguage';
 import { mergeTurn } from './parsing/mergeTurn';
 import { parseTurn, type ParsedTurn } from './parsing/parseTurn';
-import { containsConcept, hasConcept } from './parsing/token';
+import { containsConcept } from './parsing/token';
 import { EMPTY_REQUEST, type AdvisorRequest } from './request';
 
 /** "Cheaper" or "bigger", unless the turn also gives the figure. */
@@ -12,25 +13,18 @@ function detectComparative({
   clearedKinds,
 }: ParsedTurn): AdvisorRequest['comparative'] {
   const statedKinds = [...requested.map(entity => entity.kind), ...clearedKinds];
-  // "3 BHK se kam" compares with a quantity, not with the last answer.
-  const unbound = tokens.filter(
-    (_, index) =>
-      !requested.some(
-        ({ kind, end }) =>
-          (kind === 'bhk' || kind === 'area') &&
-          end === index - 1 &&
-          hasConcept(tokens[end], 'than'),
-      ),
-  );
-  if (containsConcept(unbound, 'cheaper', 'decrease') && !statedKinds.includes('price'))
+  if (containsConcept(tokens, 'cheaper', 'decrease') && !statedKinds.includes('price'))
     return 'cheaper';
   const statesSize = statedKinds.includes('area') || statedKinds.includes('bhk');
-  return containsConcept(unbound, 'larger') && !statesSize ? 'larger' : null;
+  return containsConcept(tokens, 'larger') && !statesSize ? 'larger' : null;
 }
 
 /** The request after one more turn. A legal or off-topic turn keeps the previous criteria. */
 export function applyTurn(previous: AdvisorRequest, text: string): AdvisorRequest {
-  const turn = parseTurn(text);
+  // After a budget in crores, "make it 3" is a price.
+  const expectsBedrooms =
+    previous.bhk.length > 0 && (previous.maxPrice ?? previous.minPrice ?? 0) < CRORE;
+  const turn = parseTurn(text, { expectsBedrooms });
   const lang = detectLanguage(turn.tokens, previous.lang);
   const intent = detectIntent(turn);
   if (intent !== 'search') return { ...previous, lang, intent, comparative: null };

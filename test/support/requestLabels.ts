@@ -1,3 +1,6 @@
+import { join } from 'node:path';
+import { readJsonLines } from './jsonLines';
+
 const SEARCH_FIELDS = ['mode', 'types', 'bhk', 'minPrice', 'maxPrice', 'localities'];
 
 /** The fields of `request` that a label with `intent` constrains, with lists sorted. */
@@ -10,3 +13,6 @@ export function selectLabelledFields(request, intent) {
     ]),
   );
 }
+
+/** Model-written and model-labelled requests. `expect` is the state after the last turn. */
+export const readLabelledRequests = () => readJsonLines(join(__dirname, 'requests.jsonl'));

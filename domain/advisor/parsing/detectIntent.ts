@@ -26,12 +26,17 @@ function isQuestion(tokens: Tokens): boolean {
 function isSearchQualifier(tokens: Tokens, index: number): boolean {
   const isAsked = isQuestion(tokens);
   if (!isAsked && clauseContains(tokens, index, 'requirement')) return true;
+  // "Is this a RERA approved project?" asks about one property.
+  const hasSubject =
+    tokens[0]?.text === 'is' || containsConcept(tokens.slice(0, index), 'demonstrative');
+  if (isAsked && hasSubject && !containsConcept(tokens, 'want', 'localityField', 'budget'))
+    return false;
   const prefixIndex = seekConcept(
     tokens,
     index - 1,
     -1,
-    ['qualifierPrefix'],
-    [...LEGAL_PHRASE, 'filler', 'any'],
+    ['qualifierPrefix', 'negationPrefix'],
+    [...LEGAL_PHRASE, 'filler', 'any', 'locativePrefix'],
   );
   if (
     prefixIndex !== null &&
@@ -64,7 +69,9 @@ function isLegalQuestion({ tokens, requested }: ParsedTurn): boolean {
   if (topicIndexes.length === 0) return false;
   if (requested.length === 0) return true;
   const prices = getValues(requested, 'price');
-  const hasSearchVerb = containsConcept(tokens, 'want');
+  const hasSearchVerb =
+    containsConcept(tokens, 'want') ||
+    (hasConcept(tokens[0], 'any') && hasConcept(tokens[1], ...PROPERTY_NOUNS));
   const isAsked = isQuestion(tokens);
   if (topicIndexes.some(index => hasConcept(tokens[index], 'legal')))
     return isAsked || prices.length === 0;

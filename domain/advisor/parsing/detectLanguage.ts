@@ -1,4 +1,5 @@
 import type { Language } from '../../language';
+import { MODES } from '../../listing/details';
 import { isOneOf } from '../../lists';
 import { isLatin } from '../../numbers/spelling';
 import { CONTENT_CONCEPTS } from './lexicon/concepts';
@@ -18,6 +19,7 @@ function detectScript(text: string): Language[] {
 
 function getWeights(token: Token): Record<Language, number> {
   if (hasConcept(token, 'greeting')) return GREETING_WEIGHT;
+  if (hasConcept(token, ...MODES) && token.languages.includes('en')) return CONTENT_WEIGHT;
   return token.concepts.every(concept => isOneOf(CONTENT_CONCEPTS, concept))
     ? CONTENT_WEIGHT
     : GRAMMAR_WEIGHT;

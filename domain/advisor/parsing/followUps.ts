@@ -1,6 +1,9 @@
 import { PROPERTY_TYPES } from '../../listing/details';
+import { BHK_BANDS } from '../../search/filters';
+import type { BoundedQuantity } from './bounds';
 import type { Entity, EntityKind } from './entities';
 import type { Concept } from './lexicon/concepts';
+import { isAmbiguousNumberWord } from './prices';
 import { findNearest, findOperand } from './scope';
 import {
   containsConcept,
@@ -79,4 +82,27 @@ export function findClearedKinds(tokens: Tokens, entities: readonly Entity[]): E
     ),
   ).map(([, kind]) => kind);
   return containsConcept(tokens, 'anywhere') ? [...kinds, 'locality'] : kinds;
+}
+
+/** Reads the bare number of "make it 3" or "not 3 BHK, 2 is enough" as a bedroom count. */
+export function inferBedroomUnits(
+  tokens: Tokens,
+  quantities: BoundedQuantity[],
+  expectsBedrooms: boolean,
+): BoundedQuantity[] {
+  const negatesBedrooms =
+    quantities.some(({ kind }) => kind === 'bhk') &&
+    containsConcept(tokens, 'negationPrefix', 'negationPostfix');
+  const hasOtherTopic = tokens.some(
+    token => token.match === 'none' || hasConcept(token, 'budget', 'currency', 'question'),
+  );
+  if (hasOtherTopic || !(expectsBedrooms || negatesBedrooms)) return quantities;
+  return quantities.map(quantity => {
+    const isCount =
+      quantity.kind === 'bare' &&
+      quantity.values.every(value => BHK_BANDS.includes(value)) &&
+      !isAmbiguousNumberWord(tokens, quantity) &&
+      !hasConcept(tokens[quantity.end], ...PROPERTY_TYPES, 'home', 'noun', 'increase');
+    return isCount ? { ...quantity, kind: 'bhk' } : quantity;
+  });
 }

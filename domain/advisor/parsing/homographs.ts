@@ -5,6 +5,7 @@ import { createToken, hasConcept, isDigits, seekConcept, type Token, type Tokens
 
 const KOTI_LOCALITY = 'Koti';
 const KOTI_SPELLINGS = ['koti', 'కోటి'];
+const KOTHI_SPELLINGS = ['kothi', 'कोठी'];
 
 /** Whether the "koti" at `index` means one crore rather than the locality. */
 function isCrore(tokens: Tokens, index: number): boolean {
@@ -41,9 +42,19 @@ function isCrore(tokens: Tokens, index: number): boolean {
   return !isLatin(tokens[index]?.text ?? '') && !hasConcept(next, 'locativePostfix');
 }
 
+/** Whether the "kothi" at `index` is a house, as in "Jubilee Hills mein kothi". */
+function isMansion(tokens: Tokens, index: number): boolean {
+  const isLocated =
+    seekConcept(tokens, index + 1, 1, ['locativePostfix', 'conjunction'], ['particle']) !== null;
+  return !isLocated && tokens.some(token => token.languages.includes('hi'));
+}
+
 function resolveToken(token: Token, index: number, tokens: Tokens): Token {
   if (KOTI_SPELLINGS.includes(token.text) && !isCrore(tokens, index)) {
     return createToken(token.text, { locality: KOTI_LOCALITY });
+  }
+  if (KOTHI_SPELLINGS.includes(token.text) && isMansion(tokens, index)) {
+    return createToken(token.text, { concepts: ['house'], languages: ['hi'] });
   }
   const previousValue = tokens[index - 1]?.number?.value ?? 0;
   if (token.text === 'k') {
@@ -60,5 +71,5 @@ function resolveToken(token: Token, index: number, tokens: Tokens): Token {
   return token;
 }
 
-/** Chooses by context between the meanings of words that may or may not be numbers. */
+/** Chooses by context between the meanings of ambiguous words. */
 export const resolveHomographs = (tokens: Tokens): Token[] => tokens.map(resolveToken);

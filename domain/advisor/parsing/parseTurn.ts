@@ -1,6 +1,6 @@
 import { attachBounds } from './bounds';
 import { findEntities, type Entity, type EntityKind } from './entities';
-import { findAddedKinds, findClearedKinds } from './followUps';
+import { findAddedKinds, findClearedKinds, inferBedroomUnits } from './followUps';
 import { findNegated, findSuperseded } from './negation';
 import { findQuantities } from './quantities';
 import type { Tokens } from './token';
@@ -15,9 +15,14 @@ export interface ParsedTurn {
   clearedKinds: EntityKind[];
 }
 
-export function parseTurn(text: string): ParsedTurn {
+/** `expectsBedrooms` is true if earlier turns make a small bare number a bedroom count. */
+export function parseTurn(text: string, { expectsBedrooms = false } = {}): ParsedTurn {
   const tokens = tokenize(text);
-  const quantities = attachBounds(tokens, findQuantities(tokens));
+  const quantities = inferBedroomUnits(
+    tokens,
+    attachBounds(tokens, findQuantities(tokens)),
+    expectsBedrooms,
+  );
   const entities = findEntities(tokens, quantities);
   const rejected = findNegated(tokens, entities, quantities);
   const affirmed = entities.filter(entity => !rejected.includes(entity));

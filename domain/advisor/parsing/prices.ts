@@ -5,6 +5,7 @@ import type { Concept } from './lexicon/concepts';
 import { matchAreaUnit, MIN_BARE_PRICE } from './numerals';
 import type { Quantity } from './quantities';
 import {
+  containsConcept,
   findConceptIndexes,
   hasConcept,
   isDigits,
@@ -44,7 +45,7 @@ export function hasAdjacentConcept(
 ): boolean {
   return (
     seekConcept(tokens, start - 1, -1, concepts, [...CUE_GAP, 'budget', 'rangeLink', 'pronoun']) !==
-      null || seekConcept(tokens, end, 1, concepts, CUE_GAP) !== null
+      null || seekConcept(tokens, end, 1, concepts, [...CUE_GAP, 'locativePostfix']) !== null
   );
 }
 
@@ -74,6 +75,11 @@ function findExpense(
   return cueIndex === null ? previous : undefined;
 }
 
+/** "Ek", "oka" and "do" are more often an article or a verb than a number. */
+export function isAmbiguousNumberWord(tokens: Tokens, { values, start }: Quantity): boolean {
+  return !isDigits(tokens[start]) && values.every(value => value === 1 || value === 2);
+}
+
 function isBarePrice(tokens: Tokens, quantity: BoundedQuantity): boolean {
   const value = Math.max(...quantity.values);
   const isRound = value % HUNDRED === 0;
@@ -82,15 +88,25 @@ function isBarePrice(tokens: Tokens, quantity: BoundedQuantity): boolean {
     return false;
   if (value >= MIN_BARE_PRICE) return true;
   if (hasConcept(tokens[quantity.end], ...PROPERTY_TYPES, 'home', 'independent')) return false;
-  // "ek", "oka" and "do" are more often an article or a verb than a budget.
-  if ([1, 2].includes(value) && !isDigits(tokens[quantity.start]))
-    return quantity.bound?.side === 'max';
+  if (isAmbiguousNumberWord(tokens, quantity)) return quantity.bound?.side === 'max';
   if (quantity.bound || hasAdjacentConcept(tokens, quantity, PRICE_CUES)) return true;
+  const endsClause = hasConcept(tokens[quantity.end], 'boundary') || quantity.end === tokens.length;
+  if (endsClause && containsConcept(tokens, 'increase', 'decrease')) return true;
   // A reply that is only a number, such as "ok 60".
   return tokens.every(
     (token, index) =>
       spanContains(quantity, index) ||
-      hasConcept(token, 'filler', 'pronoun', 'noun', 'boundary', 'particle', 'question', 'between'),
+      hasConcept(
+        token,
+        'filler',
+        'pronoun',
+        'noun',
+        'boundary',
+        'particle',
+        'question',
+        'between',
+        'locativePostfix',
+      ),
   );
 }
 

@@ -4,7 +4,7 @@ import { isLatin } from '../../numbers/spelling';
 import { resolveHomographs } from './homographs';
 import type { Concept } from './lexicon/concepts';
 import { HINDI_SUFFIXES } from './lexicon/hindi';
-import { findEntry, findVariantEntry, measurePhrase } from './lexicon/lookup';
+import { findEntry, findStemEntry, findVariantEntry, measurePhrase } from './lexicon/lookup';
 import { TELUGU_INFLECTIONS, TELUGU_SUFFIXES } from './lexicon/telugu';
 import { splitWords } from './splitWords';
 import { tagLocalities } from './tagLocalities';
@@ -61,14 +61,13 @@ function lookUpVariant(word: string): Token[] | null {
 }
 
 function lookUpInflected(word: string): Token[] | null {
-  for (const { stem } of listSplits(word, INFLECTIONS)) {
-    const entry = findEntry(stem) ?? findVariantEntry(stem);
-    // A short Latin stem matches by chance: "note" is not a form of "not".
-    if (entry && (stem.length > MIN_STEM_LENGTH || !isLatin(stem))) {
-      return [createToken(word, { ...entry, match: 'variant' })];
-    }
-  }
-  return null;
+  const entry =
+    listSplits(word, INFLECTIONS)
+      // A short Latin stem matches by chance: "note" is not a form of "not".
+      .filter(({ stem }) => stem.length > MIN_STEM_LENGTH || !isLatin(stem))
+      .map(({ stem }) => findEntry(stem) ?? findVariantEntry(stem))
+      .find(Boolean) ?? findStemEntry(word);
+  return entry ? [createToken(word, { ...entry, match: 'variant' })] : null;
 }
 
 function createSuffixToken(suffix: string): Token {
@@ -89,7 +88,9 @@ function lookUpWord(word: string): Token[] | null {
 
 /** Splits off a suffix even from an unknown word, because the stem may be a locality. */
 function tokenizeUnknown(word: string): Token[] {
-  const [split] = listSplits(word, SUFFIXES);
+  // The dative of a Telugu noun in -am is -aniki: Mehdipatnam, Mehdipatnaniki.
+  const regularForm = word.replace(/\u0c3eనికి$/, '\u0c02కి').replace(/aniki$/, 'amki');
+  const [split] = listSplits(regularForm, SUFFIXES);
   return split
     ? [...tokenizeUnknown(split.stem), createSuffixToken(split.ending)]
     : [createToken(word, { match: 'none' })];

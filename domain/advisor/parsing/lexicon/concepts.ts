@@ -75,6 +75,7 @@ type GrammarConcept =
   | 'correction'
   | 'reset'
   | 'question'
+  | 'demonstrative' // Refers to one particular property: "is this…".
   | 'requirement'
   | 'qualifierPrefix' // Attaches a quality to a property: "with clear title".
   | 'qualifierPostfix'
@@ -90,6 +91,7 @@ export type Concept = (typeof CONTENT_CONCEPTS)[number] | GrammarConcept;
 
 /**
  * Comma-separated phrases, by concept. `|` separates alternatives for one word of a phrase, so
- * "ke|k andar" is two phrases. A phrase may have several concepts, and the longest match wins.
+ * "ke|k andar" is two phrases. A single word that ends in `*` is a stem and takes any ending.
+ * A phrase may have several concepts, and the longest match wins.
  */
 export type Lexicon = Readonly<Partial<Record<Concept, string>>>;

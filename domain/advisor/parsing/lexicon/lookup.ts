@@ -15,6 +15,8 @@ interface LexiconIndex {
   byFoldedKey: Map<string, LexiconEntry>;
   /** Every proper prefix of a phrase, in whole words. */
   phrasePrefixes: Set<string>;
+  /** By the folded key of a stem that takes any ending. */
+  byStem: Map<string, LexiconEntry>;
 }
 
 const LEXICONS = { en: ENGLISH_LEXICON, hi: HINDI_LEXICON, te: TELUGU_LEXICON };
@@ -45,7 +47,9 @@ function addPhrase(
   for (let count = 1; count < words.length; count++) {
     index.phrasePrefixes.add(words.slice(0, count).join(' '));
   }
-  if (words.length === 1 && allowsVariants(phrase)) {
+  if (phrase.endsWith('*')) {
+    index.byStem.set(foldSpelling(phrase.slice(0, -1)), entry);
+  } else if (words.length === 1 && allowsVariants(phrase)) {
     const key = foldSpelling(phrase);
     if (!index.byFoldedKey.has(key)) index.byFoldedKey.set(key, entry);
   }
@@ -56,6 +60,7 @@ function buildIndex(): LexiconIndex {
     byPhrase: new Map(),
     byFoldedKey: new Map(),
     phrasePrefixes: new Set(),
+    byStem: new Map(),
   };
   for (const language of LANGUAGES) {
     for (const [concept, patterns] of Object.entries(LEXICONS[language])) {
@@ -74,6 +79,16 @@ export const findEntry = (word: string): LexiconEntry | undefined => getIndex().
 
 export const findVariantEntry = (word: string): LexiconEntry | undefined =>
   allowsVariants(word) ? getIndex().byFoldedKey.get(foldSpelling(word)) : undefined;
+
+/** The entry of the longest stem that starts `word`. */
+export function findStemEntry(word: string): LexiconEntry | undefined {
+  const key = foldSpelling(word);
+  for (let length = key.length; length > 0; length--) {
+    const entry = getIndex().byStem.get(key.slice(0, length));
+    if (entry) return entry;
+  }
+  return undefined;
+}
 
 /** The word count of the longest lexicon phrase at `start`, or 1 if there is none. */
 export function measurePhrase(words: readonly string[], start: number): number {
