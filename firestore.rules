@@ -75,6 +75,10 @@ service cloud.firestore {
             == {'userId': userId, 'listingId': listingId, 'addedAt': request.time};
       }
 
+      match /advisorTurns/{turnId} {
+        allow read: if isUser(userId);
+      }
+
       match /blocks/{blockedId} {
         allow read, delete: if isUser(userId);
         allow create, update: if isUser(userId)

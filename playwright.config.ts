@@ -31,6 +31,7 @@ export default defineConfig({
         '--disable-sync',
         '--no-first-run',
         '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-audio-capture=${__dirname}/dev/speech/clips/te.wav%noloop`,
       ],
     },
   },

@@ -6,6 +6,7 @@ import type { Millis } from './time';
 
 export const FLAG_REASONS = {
   thread: ['fraud', 'abuse', 'spam'],
+  answer: ['misunderstood', 'inaccurate', 'offensive'],
 } as const;
 
 export type FlagKind = keyof typeof FLAG_REASONS;

@@ -27,6 +27,12 @@ export const REFUSAL_CODES = [
   'listingNotLive',
   'blocked',
   'threadLimit',
+  'clipTooLong',
+  'clipUnreadable',
+  'clipSilent',
+  'clipNotUnderstood',
+  'voiceUnavailable',
+  'microphoneFailed',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

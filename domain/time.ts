@@ -15,3 +15,13 @@ export const INDIAN_OFFSET = 5.5 * HOUR;
 /** The date in India, as YYYY-MM-DD. */
 export const indianDay = (at: Millis): string =>
   new Date(at + INDIAN_OFFSET).toISOString().slice(0, 10);
+
+/** Replaces each Firestore timestamp in `value`, from either SDK, with its `Millis`. */
+export function convertTimestamps(value: unknown): unknown {
+  if (value === null || typeof value !== 'object') return value;
+  if ('toMillis' in value && typeof value.toMillis === 'function') return value.toMillis();
+  if (Array.isArray(value)) return value.map(convertTimestamps);
+  return Object.fromEntries(
+    Object.entries(value).map(([key, field]) => [key, convertTimestamps(field)]),
+  );
+}

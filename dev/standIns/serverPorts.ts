@@ -1,6 +1,8 @@
 import type { Ports, SmsService } from '../../functions/src/ports';
+import { createSpeechRecognizer } from '../../functions/src/speech/createSpeechRecognizer';
 import { postJson } from '../postJson';
 import { getPushUrl } from '../pushClient';
+import { getSpeechModelsDirectory } from '../speech/modelsDirectory';
 import type { StackAddress } from '../stack/addresses';
 import { webOrigin } from '../stack/environment';
 import { clockOf } from './clock';
@@ -27,4 +29,5 @@ export const standInPorts = (stack: StackAddress): Required<Ports> => ({
   sms: smsToInbox(stack),
   media: mediaFolderOf(stack),
   push: createPushSender(stack),
+  speech: createSpeechRecognizer(getSpeechModelsDirectory()),
 });

@@ -10,6 +10,8 @@ export interface CallTerms<Who extends Access, Input extends AnyObjectSchema, Re
   result: Result | undefined;
   /** Calls that one user may make in an hour. Calls open to anyone have limits of their own. */
   perHour: Who extends 'anyone' ? null : number;
+  /** The largest request body, if it is not the default. */
+  maxBytes?: number;
 }
 
 export const returns = <Result = null>(): NoInfer<Result> | undefined => undefined;

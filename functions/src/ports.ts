@@ -1,6 +1,7 @@
 import type { Visibility } from '../../domain/files';
 import type { PushMessage } from '../../domain/push';
 import type { Millis } from '../../domain/time';
+import type { SpeechRecognizer } from './speech/speechRecognizer';
 
 export interface SmsService {
   /** `phone` is in E.164 form. Rejects if the message was not accepted for delivery. */
@@ -41,4 +42,5 @@ export interface Ports {
   sms?: SmsService;
   media?: MediaStore;
   push?: PushService;
+  speech?: SpeechRecognizer;
 }

@@ -1,4 +1,5 @@
 import { VOCABULARY as words } from '../../domain/wording/vocabulary';
+import { advisor } from './strings/advisor';
 import { camera } from './strings/camera';
 import { common } from './strings/common';
 import { compare } from './strings/compare';
@@ -20,6 +21,7 @@ import { verification } from './strings/verification';
 
 /** A string's key starts with its subject: `t('signIn.sendCode')`. */
 export const SUBJECTS = {
+  advisor,
   camera,
   common,
   compare,

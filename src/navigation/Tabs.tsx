@@ -6,6 +6,7 @@ import TabBar from '../components/shell/TabBar';
 import { useProfile } from '../contexts/ProfileContext';
 import MyProfileScreen from '../screens/account/MyProfileScreen';
 import MessagesScreen from '../screens/messages/MessagesScreen';
+import AdvisorScreen from '../screens/seeker/AdvisorScreen';
 import SearchScreen from '../screens/seeker/SearchScreen';
 import ShortlistScreen from '../screens/seeker/ShortlistScreen';
 import { useInboxQuery } from '../store/api/messageApi';
@@ -23,6 +24,7 @@ export default function Tabs(): ReactElement {
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={SearchScreen} />
       <Tab.Screen name="Shortlist" component={ShortlistScreen} />
+      <Tab.Screen name="Advisor" component={AdvisorScreen} />
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}

@@ -7,6 +7,7 @@ import type { AttachmentKind } from '../services/attachments';
 export type TabRoutes = {
   Home: undefined;
   Shortlist: undefined;
+  Advisor: undefined;
   Messages: undefined;
   Profile: undefined;
 };

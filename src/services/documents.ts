@@ -10,7 +10,6 @@ import {
   query,
   runTransaction,
   startAfter,
-  Timestamp,
   where,
   type DocumentSnapshot,
   type Query,
@@ -18,6 +17,7 @@ import {
   type Unsubscribe,
 } from 'firebase/firestore';
 import { toPage, type Page, type QuerySpec } from '../../domain/queries/querySpec';
+import { convertTimestamps } from '../../domain/time';
 import { withDeadline } from './deadline';
 import type { Firebase } from './firebase';
 
@@ -32,15 +32,8 @@ export type Watch<Value> = (
   onError: (error: unknown) => void,
 ) => Unsubscribe;
 
-function withMillis(value: unknown): unknown {
-  if (value === null || typeof value !== 'object') return value;
-  if (value instanceof Timestamp) return value.toMillis();
-  if (Array.isArray(value)) return value.map(withMillis);
-  return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, withMillis(field)]));
-}
-
 const entityOf = <Entity>(snapshot: DocumentSnapshot): Entity =>
-  withMillis(snapshot.data({ serverTimestamps: 'estimate' }) ?? null) as Entity;
+  convertTimestamps(snapshot.data({ serverTimestamps: 'estimate' }) ?? null) as Entity;
 
 function toQuery({ firestore }: Firebase, spec: QuerySpec): Query {
   return query(

@@ -21,3 +21,5 @@ for (const collection of [
 ]) {
   describeAccess(collection, record(collection, {}));
 }
+
+describeAccess('an advisor turn', record('users/owner/advisorTurns', { owner: ['read', 'list'] }));

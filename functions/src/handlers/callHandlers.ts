@@ -1,6 +1,9 @@
 import type { CallInput, CallName, CallResult, CALLS } from '../../../domain/calls/contract';
+import { composeListingText } from '../../../domain/wording/listingText';
 import type { Context } from '../helpers/context';
 import { chooseRole, createProfile } from '../services/accounts';
+import { askAdvisor, clearAdvisorHistory } from '../services/advisor/askAdvisor';
+import { transcribeVoice } from '../services/advisor/transcribeVoice';
 import { linkToPaper } from '../services/attachments';
 import { submitFlag } from '../services/flags/submitFlag';
 import { countView } from '../services/listings/countView';
@@ -40,4 +43,9 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   openThread,
   markThreadRead,
   submitFlag,
+  askAdvisor,
+  clearAdvisorHistory,
+  transcribeVoice,
+  draftListing: async (_context, _caller, { facts, notes, lang }) =>
+    composeListingText(facts, notes, lang),
 };

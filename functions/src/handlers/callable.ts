@@ -21,6 +21,8 @@ export type Callable = CallableFunction<unknown, Promise<unknown>>;
 const OPTIONS: Partial<Record<CallName, CallableOptions>> = {
   requestCode: { secrets: [SIGN_IN_CODE_KEY] },
   verifyCode: { secrets: [SIGN_IN_CODE_KEY] },
+  // docs/voice.md gives the basis of these estimates.
+  transcribeVoice: { memory: '2GiB', concurrency: 1, timeoutSeconds: 120 },
 };
 
 /** The app reads a refusal's details. The status is for monitoring. */
@@ -41,8 +43,8 @@ async function answer<Name extends CallName>(
   name: Name,
   request: CallableRequest<unknown>,
 ): Promise<unknown> {
-  const { access, perHour } = CALLS[name];
-  refuseOversized(request.data, request.rawRequest.rawBody.length);
+  const { access, perHour, maxBytes } = CALLS[name];
+  refuseOversized(request.data, request.rawRequest.rawBody.length, maxBytes);
   const caller = (await admit(context, { name, access, perHour }, request)) as CallerOf<Name>;
   const input = validated<(typeof CALLS)[Name]['input']>(CALLS[name].input, request.data);
   return (await CALL_HANDLERS[name](context, caller, input)) ?? null;

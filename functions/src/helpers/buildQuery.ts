@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { QuerySpec } from '../../../domain/queries/querySpec';
+import { convertTimestamps } from '../../../domain/time';
 import type { Context } from './context';
 
 /** Turns a description from domain/queries into an Admin SDK query. */
@@ -15,4 +16,9 @@ export function buildQuery<Data>({ db }: Context, spec: QuerySpec): Query<Data> 
 
 export async function readRows<Data>(query: Query<Data>): Promise<Data[]> {
   return (await query.get()).docs.map(doc => doc.data());
+}
+
+/** Rows as domain/ takes them, with times as `Millis`. */
+export async function readEntities<Entity>(context: Context, spec: QuerySpec): Promise<Entity[]> {
+  return convertTimestamps(await readRows(buildQuery(context, spec))) as Entity[];
 }

@@ -4,6 +4,7 @@ import type {
   Firestore,
   Timestamp,
 } from 'firebase-admin/firestore';
+import type { AdvisorTurn } from '../../../domain/advisor/turn';
 import type { AuditEntry } from '../../../domain/audit';
 import type { Flag } from '../../../domain/flags';
 import type { Media, Paper, SellerListing, StoredOwnership } from '../../../domain/listing/listing';
@@ -65,6 +66,7 @@ export interface Collections {
   getMessages(threadId: string): CollectionReference<Message<Timestamp>>;
   getBlocks(userId: string): CollectionReference<Block>;
   flags: CollectionReference<Flag<Timestamp>>;
+  getAdvisorTurns(userId: string): CollectionReference<AdvisorTurn<Timestamp>>;
 }
 
 export function collectionsOf(db: Firestore): Collections {
@@ -87,5 +89,6 @@ export function collectionsOf(db: Firestore): Collections {
     getMessages: threadId => at(`threads/${threadId}/messages`),
     getBlocks: userId => at(`users/${userId}/blocks`),
     flags: at('flags'),
+    getAdvisorTurns: userId => at(`users/${userId}/advisorTurns`),
   };
 }

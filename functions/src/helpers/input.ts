@@ -9,8 +9,8 @@ const isDeeperThan = (depth: number, value: unknown): boolean =>
   value !== null &&
   (depth === 0 || Object.values(value).some(inner => isDeeperThan(depth - 1, inner)));
 
-export function refuseOversized(data: unknown, bytes: number): void {
-  if (bytes > MAX_INPUT_BYTES || isDeeperThan(MAX_INPUT_DEPTH, data)) throw new Refusal('tooLarge');
+export function refuseOversized(data: unknown, bytes: number, maxBytes = MAX_INPUT_BYTES): void {
+  if (bytes > maxBytes || isDeeperThan(MAX_INPUT_DEPTH, data)) throw new Refusal('tooLarge');
 }
 
 /**

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import type { History } from '../../hooks/useHistory';
 import type { HistoryRow } from '../../store/api/historyApi';
@@ -9,7 +9,8 @@ import ActionButton from '../kit/ActionButton';
 import NotLoaded from '../kit/NotLoaded';
 import Scroller from '../kit/Scroller';
 
-const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const FOLLOW_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const HOLD_POSITION = { startRenderingFromBottom: true };
 
 interface Props<Item> {
   history: History<unknown>;
@@ -17,7 +18,9 @@ interface Props<Item> {
   items: Item[];
   renderItem: ListRenderItem<Item>;
   /** The list scrolls to its end whenever this changes. */
-  scrollKey: string | undefined;
+  scrollKey?: string;
+  /** Keeps this item at the top while what follows it loads, so that a long reply is read from its start. */
+  anchorId?: string;
   empty: ReactElement;
 }
 
@@ -26,13 +29,25 @@ export default function HistoryList<Item extends HistoryRow>({
   items,
   renderItem,
   scrollKey,
+  anchorId,
   empty,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
-    listRef.current?.scrollToEnd();
+    if (scrollKey) listRef.current?.scrollToEnd();
   }, [scrollKey]);
+
+  // Once the user has dragged the list, it stays where they put it until there is a new anchor.
+  const releasedAnchorId = useRef<string>(undefined);
+  const renderAnchoredItem: ListRenderItem<Item> = info => {
+    const index = items.findIndex(({ id }) => id === anchorId);
+    const scrollToAnchor = (): unknown =>
+      info.index >= index &&
+      releasedAnchorId.current !== anchorId &&
+      listRef.current?.scrollToIndex({ index, animated: true });
+    return <View onLayout={scrollToAnchor}>{renderItem(info)}</View>;
+  };
 
   if (items.length === 0)
     return <Scroller>{history.rows ? empty : <NotLoaded query={history.query} />}</Scroller>;
@@ -43,8 +58,9 @@ export default function HistoryList<Item extends HistoryRow>({
       tabIndex={0}
       data={items}
       keyExtractor={item => item.id}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={CHAT_SCROLLING}
+      renderItem={anchorId ? renderAnchoredItem : renderItem}
+      maintainVisibleContentPosition={anchorId ? HOLD_POSITION : FOLLOW_END}
+      onScrollBeginDrag={() => (releasedAnchorId.current = anchorId)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -12,6 +12,7 @@ import Words from '../kit/Words';
 const ICONS = {
   Home: 'home',
   Shortlist: 'heart',
+  Advisor: 'sparkles',
   Messages: 'chatbubbles',
   Profile: 'person',
 } as const satisfies Record<TabName, string>;

@@ -4,6 +4,7 @@ import type { FlagEvidence, FlagKind } from '../../../../domain/flags';
 import type { Message } from '../../../../domain/messaging/message';
 import { getCounterpart } from '../../../../domain/messaging/thread';
 import { buildMessagesQuery } from '../../../../domain/queries/messageQueries';
+import { Refusal } from '../../../../domain/refusal';
 import { buildQuery, readRows } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
 import { deriveId } from '../../helpers/deriveId';
@@ -33,7 +34,20 @@ const readThreadEvidence: EvidenceReader = async (context, reporterId, threadId)
   };
 };
 
-const EVIDENCE_READERS: Record<FlagKind, EvidenceReader> = { thread: readThreadEvidence };
+const readAnswerEvidence: EvidenceReader = async ({ collections }, reporterId, turnId) => {
+  const turn = (await collections.getAdvisorTurns(reporterId).doc(turnId).get()).data();
+  if (turn?.role !== 'assistant') throw new Refusal('notFound');
+  return {
+    accusedId: null,
+    listingId: null,
+    excerpt: [{ isFromReporter: false, text: turn.text }],
+  };
+};
+
+const EVIDENCE_READERS: Record<FlagKind, EvidenceReader> = {
+  thread: readThreadEvidence,
+  answer: readAnswerEvidence,
+};
 
 /** A user has one open flag for each subject. Reporting it again replaces that flag. */
 export async function submitFlag(
