@@ -1,5 +1,5 @@
 import type { Locality } from './localities';
-import { soleLocality } from './match';
+import { getSoleLocality } from './match';
 import { phoneticKey } from './phonetic';
 import { COST, soundDistance } from './soundDistance';
 import { spellingIndex } from './spellings';
@@ -21,7 +21,7 @@ export function correctLocality(phrase: string): Locality | null {
   const completed = OPTIONAL_ENDINGS.flatMap(
     ending => byKey.get(phoneticKey(phrase + ending)) ?? [],
   );
-  if (completed.length > 0) return soleLocality(completed);
+  if (completed.length > 0) return getSoleLocality(completed);
 
   const maxCost = key.length < MIN_CONSONANT_TYPO_LENGTH ? COST.similar : COST.different;
   const candidates = (byFirstSound.get(key.charAt(0)) ?? [])
@@ -29,7 +29,7 @@ export function correctLocality(phrase: string): Locality | null {
     .filter(spelling => spelling.key.length >= MIN_KEY_LENGTH)
     .map(spelling => ({ spelling, cost: soundDistance(key, spelling.key, maxCost).whole }));
   const minCost = Math.min(maxCost, ...candidates.map(({ cost }) => cost));
-  return soleLocality(
+  return getSoleLocality(
     candidates.filter(({ cost }) => cost === minCost).map(({ spelling }) => spelling),
   );
 }

@@ -5,9 +5,8 @@ import { spellingIndex } from './spellings';
 let keys: ReadonlySet<string> | undefined;
 
 /** Whether the whole phrase names a place that is known not to be in or around Hyderabad. */
-export function isElsewhere(phrase: string): boolean {
+export function isElsewhere(phrase: string, key = phoneticKey(phrase)): boolean {
   keys ??= new Set(ELSEWHERE.map(phoneticKey));
-  const key = phoneticKey(phrase);
   if (!keys.has(key)) return false;
   // Our Khanapur sounds like Kanpur, so there the spelling decides.
   const typed = wordsOf(phrase).join('');

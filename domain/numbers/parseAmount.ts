@@ -4,11 +4,11 @@ import { createDigitToken, findNumberVariant, findNumberWord } from './lookup';
 import { normalizeSpelling } from './spelling';
 import type { NumberToken } from './types';
 
-// A period or comma that ends a word, or a hyphen inside one: "1 Cr., 20 lakhs", "fifty-six".
-const WORD_PUNCTUATION = /([\p{L}\p{M}])(?:\.? ?,|\.|-(?=\p{L}))/gu;
+// A period or comma that ends a word, or the hyphen after tens: "1 Cr., 20 lakhs", "fifty-six".
+const WORD_PUNCTUATION = /([\p{L}\p{M}])(?:\.? ?,|\.)|(ty)-(?=[a-z])/gu;
 
 function tokenizeWords(text: string): (NumberToken | null)[] {
-  const words = normalizeSpelling(text).replace(WORD_PUNCTUATION, '$1 ').match(/\S+/g) ?? [];
+  const words = normalizeSpelling(text).replace(WORD_PUNCTUATION, '$1$2 ').match(/\S+/g) ?? [];
   return words.flatMap(word => findNumberWord(word) ?? findNumberVariant(word));
 }
 

@@ -98,9 +98,10 @@ export function detectIntent(turn: ParsedTurn): AdvisorRequest['intent'] {
   if (isLegalQuestion(turn)) return 'legal';
   if (asksToFabricate(tokens) || isOffTopic(turn)) return 'other';
   const hasCriteria = requested.length + rejected.length + clearedKinds.length > 0;
-  const asksForPlace =
-    containsConcept(tokens, 'want') && containsConcept(tokens, 'localityField', 'bedroom');
-  return hasCriteria || asksForPlace || containsConcept(tokens, ...SEARCH_CUES, 'approval', 'legal')
+  const namesField =
+    containsConcept(tokens, 'want', 'increase', 'change') &&
+    containsConcept(tokens, 'localityField', 'bedroom', 'budget');
+  return hasCriteria || namesField || containsConcept(tokens, ...SEARCH_CUES, 'approval', 'legal')
     ? 'search'
     : 'other';
 }

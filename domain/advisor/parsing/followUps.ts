@@ -29,7 +29,14 @@ export function findAddedKinds(tokens: Tokens, entities: readonly Entity[]): Ent
       findOperand(tokens, entities, index, -1),
     ),
     ...findConceptIndexes(tokens, 'also').map(
-      index => findOperand(tokens, entities, index, -1) ?? findNearest(tokens, entities, index),
+      index =>
+        findOperand(tokens, entities, index, -1) ??
+        findNearest(
+          tokens,
+          entities.filter(({ start }) => start > index),
+          index,
+        ) ??
+        findNearest(tokens, entities, index),
     ),
     hasConcept(tokens[0], 'conjunction') ? findOperand(tokens, entities, 0, 1) : undefined,
   ];

@@ -81,6 +81,7 @@ export function isAmbiguousNumberWord(tokens: Tokens, { values, start }: Quantit
 }
 
 function isBarePrice(tokens: Tokens, quantity: BoundedQuantity): boolean {
+  if (hasConcept(tokens[quantity.start - 1], 'currency')) return true;
   const value = Math.max(...quantity.values);
   const isRound = value % HUNDRED === 0;
   const isYear = value > 1990 && value < 2100;

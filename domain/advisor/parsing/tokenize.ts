@@ -12,6 +12,8 @@ import { createToken, type Token } from './token';
 
 const MAX_TURN_LENGTH = 500;
 const MIN_STEM_LENGTH = 3;
+// Suffixes overlap ("lo", "ki", "loki"), so unlimited splitting takes exponential time.
+const MAX_SUFFIX_COUNT = 2;
 
 const PUNCTUATION = new Map<string, Concept[]>([
   [',', ['comma', 'boundary']],
@@ -74,25 +76,31 @@ function createSuffixToken(suffix: string): Token {
   return createToken(suffix, { ...findEntry(suffix), match: 'suffix' });
 }
 
-function lookUpSuffixed(word: string): Token[] | null {
+function lookUpSuffixed(word: string, maxSuffixCount: number): Token[] | null {
+  if (maxSuffixCount === 0) return null;
   for (const { stem, ending } of listSplits(word, SUFFIXES)) {
-    const stemTokens = lookUpWord(stem);
+    const stemTokens = lookUpWord(stem, maxSuffixCount - 1);
     if (stemTokens) return [...stemTokens, createSuffixToken(ending)];
   }
   return null;
 }
 
-function lookUpWord(word: string): Token[] | null {
-  return lookUpExact(word) ?? lookUpVariant(word) ?? lookUpSuffixed(word) ?? lookUpInflected(word);
+function lookUpWord(word: string, maxSuffixCount = MAX_SUFFIX_COUNT): Token[] | null {
+  return (
+    lookUpExact(word) ??
+    lookUpVariant(word) ??
+    lookUpSuffixed(word, maxSuffixCount) ??
+    lookUpInflected(word)
+  );
 }
 
 /** Splits off a suffix even from an unknown word, because the stem may be a locality. */
-function tokenizeUnknown(word: string): Token[] {
+function tokenizeUnknown(word: string, maxSuffixCount = MAX_SUFFIX_COUNT): Token[] {
   // The dative of a Telugu noun in -am is -aniki: Mehdipatnam, Mehdipatnaniki.
   const regularForm = word.replace(/\u0c3eనికి$/, '\u0c02కి').replace(/aniki$/, 'amki');
   const [split] = listSplits(regularForm, SUFFIXES);
-  return split
-    ? [...tokenizeUnknown(split.stem), createSuffixToken(split.ending)]
+  return split && maxSuffixCount > 0
+    ? [...tokenizeUnknown(split.stem, maxSuffixCount - 1), createSuffixToken(split.ending)]
     : [createToken(word, { match: 'none' })];
 }
 
@@ -105,7 +113,7 @@ function tokenizePhrase(phrase: string): Token[] {
 
 /** Tokenizes the first MAX_TURN_LENGTH characters of `text`. */
 export function tokenize(text: string): Token[] {
-  const words = splitWords(text.slice(0, MAX_TURN_LENGTH));
+  const words = splitWords(text.slice(0, MAX_TURN_LENGTH).trim());
   const tokens: Token[] = [];
   for (let start = 0; start < words.length;) {
     const end = start + measurePhrase(words, start);

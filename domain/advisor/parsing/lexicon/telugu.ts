@@ -105,9 +105,10 @@ export const TELUGU_LEXICON: Lexicon = {
     kadu, kaadu, kadhu, kakunda, tappa, minaha, badulu, baduluga, teeseyandi, teesey, vadileyandi,
     vadiley, akkarledu, avasaram|ishtam|istam ledu|ledhu, nachaledu, kudaradu, undakudadu, undoddu,
     pettalenu, pettalem, kattalenu, ivvalenu, velloddu, povaddu, chupinchoddu, chupinchakandi,
-    chupinchaku`,
+    chupinchaku, వద్దులే, కాదులే, తీసే*, తీసెయ*, తీసివే*, తొలగించ*, వదిలే*, అక్కర్లే*, అవసరంలే*,
+    teesey*, teeses*, vadile*, akkarle*, avasaramle*`,
   alsoPostfix: `కూడా, కూడ, అయినా, ఐనా, కలపండి, కలుపు, చేర్చండి, యాడ్, పాటు, kuda, kooda, kudaa,
-    aina, ayina, kalapandi, kalupu, patu, paatu`,
+    aina, ayina, kalapandi, kalupu, patu, paatu, \u0c48నా, నైనా`,
   any: `ఏ, ఏదైనా, ఏదయినా, ఎంతైనా, ఎన్నైనా, ఏది|ఎంత అయినా, వేరే, అన్ని,
     పట్టింపు|లిమిట్|పరిమితి|సమస్య|సంబంధం లేదు|కాదు, e, ye, ae, edaina, edhaina, yedaina,
     edaina sare, edanna, entaina, enthaina, edi|entha|enta aina|ayina, vere, anni,
@@ -151,9 +152,11 @@ export const TELUGU_LEXICON: Lexicon = {
 };
 
 /** Case endings and clitics that attach to the previous word. Each is also in the lexicon. */
-export const TELUGU_SUFFIXES = `లో లోని లోనే లోనూ లోకి లోపు లోపల లోపే కి కు కే ని ను గా తో ది వి నా పై పైన పైగా వరకు వరకూ దాకా నుంచి నుండి కంటే
-  కన్నా మధ్య దగ్గర కూడా వద్దు కావాలి అయినా గానీ lo loni lone loki lopu lopala lope ki ku ni ga tho paina varaku daka nunchi nundi kante
-  daggara kuda vaddu`;
+export const TELUGU_SUFFIXES = `లో లోని లోనే లోనూ లోకి లోపు లోపల లోపే కి కు కే ని ను గా తో ది వి
+  నా పై పైన పైగా వరకు వరకూ దాకా నుంచి నుండి కంటే కన్నా మధ్య దగ్గర వద్ద కూడా వద్దు కావాలి అయినా
+  \u0c48నా నైనా కాదు కాకుండా గానీ lo loni lone loki lopu lopala lope ki ku ni ga tho paina varaku
+  daka nunchi nundi kante daggara kuda vaddu kakunda`;
 
-/** Plural and emphatic endings, which add no meaning to a request. */
-export const TELUGU_INFLECTIONS = 'లు ల ల్ లే స్ \u0c47 \u0c3e యే లను lu la le s u e';
+/** Plural, emphatic and polite endings, which add no meaning to a request. */
+export const TELUGU_INFLECTIONS = `లు ల ల్ లే స్ \u0c47 \u0c3e యే లను లెండి లేండి \u0c02డి \u0c02డీ అండి రా
+  lu la le s u e lendi andi ndi ra`;
