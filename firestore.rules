@@ -55,7 +55,7 @@ service cloud.firestore {
     match /users/{userId} {
       function isTopicList(topics) {
         return topics.size() == topics.toSet().size()
-          && topics.hasOnly(['messages', 'reviews']);
+          && topics.hasOnly(['messages', 'reviews', 'reports']);
       }
 
       // A newcomer is signed in before the server has made the document.
@@ -300,6 +300,28 @@ service cloud.firestore {
         allow create, update: if maySavePart() && isWellFormedOwnership(request.resource.data);
         allow delete: if mayDeletePart();
       }
+    }
+
+    match /purchases/{purchaseId} {
+      allow read: if isUser(resource.data.userId);
+
+      match /files/pdf {
+        allow get: if isUser(
+          get(/databases/$(database)/documents/purchases/$(purchaseId)).data.userId
+        );
+      }
+    }
+
+    match /reportOrders/{orderId} {
+      allow read: if isReviewer();
+    }
+
+    match /titleFindings/{listingId} {
+      allow read: if isReviewer();
+    }
+
+    match /flags/{flagId} {
+      allow read: if isReviewer();
     }
 
     match /verifications/{verificationId} {

@@ -1,9 +1,9 @@
 import { AppRegistry } from 'react-native';
-import App from '../App';
 import { name } from '../app.json';
+import DevApp from './DevApp';
 import { openDevServices } from './phone/devServices';
 
 const services = openDevServices();
-const Pakka = () => <App services={services} />;
+const Pakka = () => <DevApp services={services} />;
 
 AppRegistry.registerComponent(name, () => Pakka);

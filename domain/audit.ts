@@ -5,6 +5,8 @@ export type AuditAction =
   | 'listingRejected'
   | 'sellerVerified'
   | 'sellerRefused'
+  | 'findingsRecorded'
+  | 'orderDeclined'
   | 'reviewerGranted'
   | 'reviewerRevoked';
 

@@ -33,6 +33,7 @@ export type Problem =
   | 'budgetOrder'
   | 'areaRange'
   | 'dateUnreadable'
+  | 'dateNotRecent'
   | 'photoCount'
   | 'videoCount'
   | 'paperMissing'
@@ -118,3 +119,10 @@ export const reraIdField = (holder: 'project' | 'agent'): StringSchema<string | 
         ? reading.value === id
         : context.createError({ message: reading.problem });
     });
+
+const isCalendarDate = (date: string | null): boolean =>
+  date === null || (/^20\d\d-\d\d-\d\d$/.test(date) && !!new Date(date).toJSON()?.startsWith(date));
+
+/** YYYY-MM-DD. */
+export const createDateField = (): StringSchema<string | null> =>
+  string().defined().nullable().test('date', problem('dateUnreadable'), isCalendarDate);

@@ -23,3 +23,5 @@ export const FILE_RULES: Record<FilePurpose, FileRule> = {
   },
   paper: { visibility: 'private', contentTypes: [JPEG, PDF], maxBytes: 25 * MEGABYTE },
 };
+
+export const toPdfDataUri = (base64: string): string => `data:${PDF};base64,${base64}`;

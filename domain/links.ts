@@ -1,7 +1,8 @@
 import { isOneOf } from './lists';
 
 const SCHEME = 'pakka://';
-const LINK_KINDS = ['listing', 'thread', 'dashboard', 'verification'] as const;
+const KINDS_WITH_ID = ['listing', 'thread', 'report'] as const;
+const LINK_KINDS = [...KINDS_WITH_ID, 'dashboard', 'verification', 'reports'] as const;
 const LINK_PATTERN = /^pakka:\/\/([a-z]+)(?:\/([a-z\d][\w-]{0,127}))?\/?(?:[?#].*)?$/i;
 
 /** A screen that a push or a `pakka://` URL opens. */
@@ -18,6 +19,5 @@ export function parseLink(url: string): AppLink | null {
   const [, host = '', id = ''] = LINK_PATTERN.exec(url.trim()) ?? [];
   const kind = host.toLowerCase();
   if (!isOneOf(LINK_KINDS, kind)) return null;
-  const needsId = kind !== 'dashboard' && kind !== 'verification';
-  return needsId && !id ? null : { kind, id };
+  return isOneOf(KINDS_WITH_ID, kind) && !id ? null : { kind, id };
 }

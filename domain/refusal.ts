@@ -33,6 +33,10 @@ export const REFUSAL_CODES = [
   'clipNotUnderstood',
   'voiceUnavailable',
   'microphoneFailed',
+  'billingUnavailable',
+  'paymentFailed',
+  'receiptInvalid',
+  'receiptUnsent',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

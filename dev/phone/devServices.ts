@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { googleMapsKey } from '../../release.json';
 import { openPhone } from '../../src/device/phone';
 import type { Services } from '../../src/services/services';
+import { createClientBilling } from '../billing/clientBilling';
 import { openEmulatedFirebase } from '../emulatedFirebase';
 import { createPushClient } from '../pushClient';
 import { SAMPLE_OPERATOR } from '../sampleOperator';
@@ -19,6 +20,7 @@ export function openDevServices(): Services {
   const vendors = {
     mediaStore: createPhoneMediaStore(firebase.auth, origin),
     pushService: createPushClient(origin, storage),
+    billing: createClientBilling(origin, Platform.OS),
   };
   return { firebase, device, vendors, operator: SAMPLE_OPERATOR, storage };
 }

@@ -2,6 +2,7 @@ import { json, Router } from 'express';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { number, object } from 'yup';
+import { createStoreRoutes } from '../billing/storeRoutes';
 import type { Sms } from '../readInbox';
 import type { StackAddress } from '../stack/addresses';
 import { clockOf } from './clock';
@@ -20,6 +21,7 @@ export function standInRoutes(stack: StackAddress, onSms?: (sms: Sms) => void): 
   return Router()
     .use('/sms', smsRoutes(onSms))
     .use('/push', createPushRoutes())
+    .use('/store', createStoreRoutes(stack))
     .use('/media', mediaRoutes(mediaFolderOf(stack), identify))
     .post('/clock', json(), (request, response) => {
       clockOf(stack).setOffset(clockSchema.validateSync(request.body).offset);

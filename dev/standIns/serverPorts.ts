@@ -1,5 +1,6 @@
 import type { Ports, SmsService } from '../../functions/src/ports';
 import { createSpeechRecognizer } from '../../functions/src/speech/createSpeechRecognizer';
+import { createServerBilling } from '../billing/serverBilling';
 import { postJson } from '../postJson';
 import { getPushUrl } from '../pushClient';
 import { getSpeechModelsDirectory } from '../speech/modelsDirectory';
@@ -29,5 +30,6 @@ export const standInPorts = (stack: StackAddress): Required<Ports> => ({
   sms: smsToInbox(stack),
   media: mediaFolderOf(stack),
   push: createPushSender(stack),
+  billing: createServerBilling(webOrigin(stack)),
   speech: createSpeechRecognizer(getSpeechModelsDirectory()),
 });

@@ -2,8 +2,9 @@ import './app.css';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
-import App from '../../App';
 import type { Services } from '../../src/services/services';
+import { createClientBilling } from '../billing/clientBilling';
+import DevApp from '../DevApp';
 import { openEmulatedFirebase } from '../emulatedFirebase';
 import { createPushClient } from '../pushClient';
 import { SAMPLE_OPERATOR } from '../sampleOperator';
@@ -35,6 +36,7 @@ const services: Services = {
   vendors: {
     mediaStore: createBrowserMediaStore(firebase.auth),
     pushService: createPushClient(origin, storage),
+    billing: createClientBilling(origin, name),
   },
   operator: SAMPLE_OPERATOR,
   storage,
@@ -45,4 +47,4 @@ window.pakka = {
   installed: install(),
 };
 
-mount(<App services={services} />);
+mount(<DevApp services={services} />);

@@ -3,6 +3,7 @@ import { readArea } from '../area';
 import {
   choiceField,
   countField,
+  createDateField,
   problem,
   publicTextField,
   reraIdField,
@@ -81,9 +82,6 @@ const rupees = typedNumberField(readPrice)
   .min(1, problem('priceRange'))
   .max(MAX_PRICE, problem('priceRange'));
 
-const isCalendarDate = (date: string | null): boolean =>
-  date === null || (/^20\d\d-\d\d-\d\d$/.test(date) && !!new Date(date).toJSON()?.startsWith(date));
-
 const pin = object({ lat: number().required(), lng: number().required() })
   .exact()
   .defined()
@@ -126,11 +124,7 @@ export const detailsSchema = object({
     'required',
   ),
   /** YYYY-MM-DD. */
-  possessionDate: whereItFits(
-    'possessionDate',
-    string().defined().nullable().test('date', problem('dateUnreadable'), isCalendarDate),
-    'choose',
-  ),
+  possessionDate: whereItFits('possessionDate', createDateField(), 'choose'),
   /** Every BHK size that a launch offers. `bhk`, `areaSqft` and `price` describe one of them. */
   configurations: whereItFits(
     'configurations',

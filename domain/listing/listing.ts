@@ -89,6 +89,8 @@ export interface Listing<Time = Millis>
   /** `rejection` in English. The app words `rejection` itself, in the reader's language. */
   rejectReason: string | null;
   withdrawReason: WithdrawReason | null;
+  /** The listing's half of an account token, by which a receipt finds it. */
+  billingKey: string;
   viewCount: number;
   dailyViews: DailyViews;
   enquiryCount: number;

@@ -12,3 +12,9 @@ export const pendingListings = (after: TimeCursor | null): QuerySpec =>
 
 export const pendingSellers = (after: TimeCursor | null): QuerySpec =>
   oldestPending('sellerApplications', after);
+
+export const buildReportOrdersQuery = (after: TimeCursor | null): QuerySpec => ({
+  from: 'reportOrders',
+  ...inTimeOrder(['dueAt', 'asc'], after),
+  limit: PAGE_LIMIT,
+});

@@ -16,6 +16,10 @@ const TEXTS = inEveryLanguage({
     verified: 'You are a verified seller',
     verifiedBody: 'You can submit listings now.',
     refused: 'We could not verify you',
+    reportReady: 'Your title report is ready',
+    reportFailed: 'We could not prepare your title report',
+    reportFailedBody: 'Open Pakka to see how you get your money back.',
+    reopened: 'Your listing is being checked again',
   },
   hi: {
     enquiry: 'नई पूछताछ',
@@ -24,6 +28,10 @@ const TEXTS = inEveryLanguage({
     verified: 'आप सत्यापित विक्रेता हैं',
     verifiedBody: 'अब आप लिस्टिंग भेज सकते हैं।',
     refused: 'आपका सत्यापन नहीं हो सका',
+    reportReady: 'आपकी टाइटल रिपोर्ट तैयार है',
+    reportFailed: 'आपकी टाइटल रिपोर्ट नहीं बन सकी',
+    reportFailedBody: 'पैसा वापस कैसे मिलेगा, यह Pakka में देखें।',
+    reopened: 'आपकी लिस्टिंग की दोबारा जाँच हो रही है',
   },
   te: {
     enquiry: 'కొత్త ఎంక్వైరీ',
@@ -32,6 +40,10 @@ const TEXTS = inEveryLanguage({
     verified: 'మీరు ధృవీకరించిన విక్రేత',
     verifiedBody: 'ఇప్పుడు లిస్టింగ్‌లు పంపవచ్చు.',
     refused: 'మిమ్మల్ని ధృవీకరించలేకపోయాం',
+    reportReady: 'మీ టైటిల్ రిపోర్ట్ సిద్ధం',
+    reportFailed: 'మీ టైటిల్ రిపోర్ట్ తయారు చేయలేకపోయాం',
+    reportFailedBody: 'డబ్బు ఎలా తిరిగి వస్తుందో Pakkaలో చూడండి.',
+    reopened: 'మీ లిస్టింగ్‌ను మళ్లీ తనిఖీ చేస్తున్నాం',
   },
 });
 
@@ -83,3 +95,21 @@ export function createVerificationNotification(refuseReason: string | null): Not
         : { title: TEXTS[lang].refused, body: refuseReason },
   };
 }
+
+export const createReopenedNotification = (listing: ListingSummary): Notification => ({
+  topic: 'reviews',
+  url: formatLink('dashboard'),
+  format: lang => ({ title: TEXTS[lang].reopened, body: wordSummary(listing, lang) }),
+});
+
+export const createReportReadyNotification = (listing: ListingSummary): Notification => ({
+  topic: 'reports',
+  url: formatLink('report', listing.id),
+  format: lang => ({ title: TEXTS[lang].reportReady, body: wordSummary(listing, lang) }),
+});
+
+export const REPORT_FAILED_NOTIFICATION: Notification = {
+  topic: 'reports',
+  url: formatLink('reports'),
+  format: lang => ({ title: TEXTS[lang].reportFailed, body: TEXTS[lang].reportFailedBody }),
+};

@@ -36,11 +36,33 @@ export interface PushService {
   send(token: string, message: PushMessage): Promise<'sent' | 'unregistered'>;
 }
 
+export interface StorePayment {
+  storeTxnId: string;
+  /** The UUID that the app passed to the store. */
+  accountToken: string;
+  /** As the store formats it, with its currency. */
+  price: string;
+}
+
+/** The server's half of the app stores' billing. Each method rejects if the store cannot be reached. */
+export interface Billing {
+  /** Null unless `receipt` is a genuine, settled and unrefunded payment for a title report. */
+  verifyReceipt(receipt: string): Promise<StorePayment | null>;
+  /** Safe to repeat. */
+  refund(storeTxnId: string): Promise<'refunded' | 'customerMustAsk'>;
+  /** Null unless the store sent this request. `refundedTxnId` is null for a notice of anything else. */
+  verifyNotice(
+    body: string,
+    authorization: string | undefined,
+  ): Promise<{ refundedTxnId: string | null } | null>;
+}
+
 /** What an entry point hands to `createBackend`. A feature whose vendor is absent says so. */
 export interface Ports {
   now: () => Millis;
   sms?: SmsService;
   media?: MediaStore;
   push?: PushService;
+  billing?: Billing;
   speech?: SpeechRecognizer;
 }

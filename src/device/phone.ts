@@ -12,6 +12,7 @@ import PdfView from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { places } from './places';
+import { savePdf } from './savePdf';
 import { vibrate } from './vibrate';
 import VideoView from './VideoView';
 import { startVoiceRecording } from './voiceRecording';
@@ -33,6 +34,7 @@ export function openPhone({ googleMapsKey }: { googleMapsKey: string }): Phone {
       vibrate,
       permissions,
       places,
+      savePdf,
       startVoiceRecording,
       PdfView,
       VideoView,

@@ -1,3 +1,4 @@
+import { REPORT_VOCABULARY as reportWords } from '../../domain/wording/reportVocabulary';
 import { VOCABULARY as words } from '../../domain/wording/vocabulary';
 import { advisor } from './strings/advisor';
 import { camera } from './strings/camera';
@@ -13,6 +14,7 @@ import { messages } from './strings/messages';
 import { problems } from './strings/problems';
 import { profile } from './strings/profile';
 import { refusals } from './strings/refusals';
+import { report } from './strings/report';
 import { review } from './strings/review';
 import { search } from './strings/search';
 import { shortlist } from './strings/shortlist';
@@ -35,10 +37,12 @@ export const SUBJECTS = {
   problems,
   profile,
   refusals,
+  report,
   review,
   search,
   shortlist,
   signIn,
   verification,
+  reportWords,
   words,
 };

@@ -15,6 +15,10 @@ function navigateToLink(container: Container, { kind, id }: AppLink): void {
       return container.navigate('Listing', { listingId: id });
     case 'thread':
       return container.navigate('Thread', { threadId: id });
+    case 'report':
+      return container.navigate('TitleReport', { listingId: id });
+    case 'reports':
+      return container.navigate('MyReports');
     case 'dashboard':
       return container.navigate('SellerDashboard');
     case 'verification':

@@ -10,7 +10,11 @@ import SignInScreen from '../screens/account/SignInScreen';
 import WelcomeScreen from '../screens/account/WelcomeScreen';
 import EnquiriesScreen from '../screens/messages/EnquiriesScreen';
 import ThreadScreen from '../screens/messages/ThreadScreen';
+import MyReportsScreen from '../screens/reports/MyReportsScreen';
+import ReportPdfScreen from '../screens/reports/ReportPdfScreen';
+import TitleReportScreen from '../screens/reports/TitleReportScreen';
 import ReviewListingScreen from '../screens/reviewer/ReviewListingScreen';
+import ReviewOrderScreen from '../screens/reviewer/ReviewOrderScreen';
 import ReviewQueueScreen from '../screens/reviewer/ReviewQueueScreen';
 import ReviewSellerScreen from '../screens/reviewer/ReviewSellerScreen';
 import CompareScreen from '../screens/seeker/CompareScreen';
@@ -38,6 +42,9 @@ const MEMBER_SCREENS = (
     <Screen name="Thread" component={ThreadScreen} />
     <Screen name="Enquiries" component={EnquiriesScreen} />
     <Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Screen name="TitleReport" component={TitleReportScreen} />
+    <Screen name="ReportPdf" component={ReportPdfScreen} />
+    <Screen name="MyReports" component={MyReportsScreen} />
     <Screen name="SellerVerification" component={SellerVerificationScreen} />
     <Screen name="SellerDashboard" component={SellerDashboardScreen} />
     <Screen name="ListingEditor" component={ListingEditorScreen} />
@@ -50,6 +57,7 @@ const REVIEWER_SCREENS = (
   <>
     <Screen name="ReviewQueue" component={ReviewQueueScreen} />
     <Screen name="ReviewListing" component={ReviewListingScreen} />
+    <Screen name="ReviewOrder" component={ReviewOrderScreen} />
     <Screen name="ReviewSeller" component={ReviewSellerScreen} />
   </>
 );

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ListingKey } from '../../domain/queries/sellerQueries';
 import type { SellerApplication } from '../../domain/sellerApplication';
+import type { ReportOrder } from '../../domain/titleReport/purchase';
 import type { AttachmentKind } from '../services/attachments';
 
 export type TabRoutes = {
@@ -34,6 +35,9 @@ export type Routes = {
   Thread: { threadId: string };
   Enquiries: { listingId: string };
   BlockedUsers: undefined;
+  TitleReport: { listingId: string };
+  ReportPdf: { pdfPath: string };
+  MyReports: undefined;
   SellerVerification: undefined;
   SellerDashboard: undefined;
   ListingEditor: { listingId: string };
@@ -41,6 +45,7 @@ export type Routes = {
   Paper: PrivateFile;
   ReviewQueue: undefined;
   ReviewListing: ListingKey;
+  ReviewOrder: { order: ReportOrder };
   ReviewSeller: { application: SellerApplication };
 };
 

@@ -105,6 +105,8 @@ export interface Device {
   vibrate: (outcome: 'success' | 'warning' | 'error') => void;
   permissions: Permissions;
   places: Places;
+  /** Lets the user choose where to save a PDF. Resolves if they cancel. */
+  savePdf: (fileName: string, base64: string) => Promise<void>;
   /**
    * Needs the microphone permission, and `stop` to have been called on the previous recording.
    * There is no duration limit. On Android, `stop` rejects if no audio has been captured yet.

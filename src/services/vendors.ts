@@ -31,8 +31,23 @@ export interface PushService {
   onMessage(listener: (message: PushMessage, wasTapped: boolean) => void): Stop;
 }
 
+export type PaymentOutcome =
+  { status: 'paid'; receipt: string } | { status: 'cancelled' | 'pending' };
+
+export interface Billing {
+  /** The price of one title report, as the store formats it. */
+  price(): Promise<string>;
+  /** Shows the store's payment sheet. The receipt must carry `accountToken`. Rejects if payment fails. */
+  buy(listingId: string, accountToken: string): Promise<PaymentOutcome>;
+  /** The receipts of settled payments on which `finish` has not been called. */
+  unfinished(): Promise<string[]>;
+  /** Consumes the purchase, so that the product can be bought again. */
+  finish(receipt: string): Promise<void>;
+}
+
 /** A vendor that was not handed in is absent, and its feature says that it is unavailable. */
 export interface Vendors {
   mediaStore?: MediaStore;
   pushService?: PushService;
+  billing?: Billing;
 }

@@ -4,6 +4,7 @@ import { attachmentsSlice } from './slices/attachmentsSlice';
 import { composerSlice } from './slices/composerSlice';
 import { denialsSlice } from './slices/denialsSlice';
 import { draftsSlice } from './slices/draftsSlice';
+import { findingDraftsSlice } from './slices/findingDraftsSlice';
 import { heartsSlice } from './slices/heartsSlice';
 import { keptSlice } from './slices/keptSlice';
 import { originSlice } from './slices/originSlice';
@@ -26,6 +27,7 @@ const slices = combineSlices(
   composerSlice,
   denialsSlice,
   draftsSlice,
+  findingDraftsSlice,
   heartsSlice,
   keptSlice,
   originSlice,
@@ -47,6 +49,7 @@ export const PERSISTED: (keyof RootState)[] = [
   'composer',
   'denials',
   'drafts',
+  'findingDrafts',
   'kept',
   'outbox',
   'preferences',

@@ -7,7 +7,7 @@ const record = (collection, allowed) => ({
   allowed,
 });
 
-for (const collection of ['verifications', 'auditLog', 'flags']) {
+for (const collection of ['verifications', 'auditLog', 'flags', 'reportOrders', 'titleFindings']) {
   describeAccess(collection, record(collection, { reviewer: ['read', 'list'] }));
 }
 
@@ -17,9 +17,23 @@ for (const collection of [
   'attachments',
   'viewMarkers',
   'retiredListings',
+  'payments',
   'anythingElse',
 ]) {
   describeAccess(collection, record(collection, {}));
 }
 
 describeAccess('an advisor turn', record('users/owner/advisorTurns', { owner: ['read', 'list'] }));
+
+describeAccess('a purchase', {
+  ...record('purchases', { owner: ['read', 'list'] }),
+  listedBy: { userId: 'owner' },
+});
+
+describeAccess("a purchase's PDF", {
+  path: 'purchases/first/files/pdf',
+  data: { base64: 'JVBER' },
+  change: { base64: '' },
+  given: { 'purchases/first': { userId: 'owner' } },
+  allowed: { owner: ['read'] },
+});

@@ -6,7 +6,7 @@ import { createBackend } from '../../functions/src/createBackend';
 import { createContext } from '../../functions/src/helpers/context';
 import { readSettings } from '../../functions/src/helpers/settings';
 import { mirrorClaims } from '../../functions/src/services/accounts';
-import { createMemoryPush, memoryMedia, memorySms } from './memoryPorts';
+import { createMemoryBilling, createMemoryPush, memoryMedia, memorySms } from './memoryPorts';
 const logger = require('firebase-functions/logger');
 
 /** The facts of a call's refusal, or null if it succeeded. */
@@ -34,6 +34,7 @@ export function testBackend() {
     sms: memorySms(),
     media: memoryMedia(),
     push: createMemoryPush(),
+    billing: createMemoryBilling(),
   };
   const context = createContext(ports, { app });
   const logs = [];

@@ -55,3 +55,24 @@ export function createMemoryPush() {
     getMessages: user => sent.filter(({ userId }) => userId === user.id),
   };
 }
+
+export function createMemoryBilling() {
+  const payments = new Map();
+  const refundedIds = new Set();
+  return {
+    verifyReceipt: async receipt => payments.get(receipt) ?? null,
+    async refund(storeTxnId) {
+      refundedIds.add(storeTxnId);
+      return 'refunded';
+    },
+    verifyNotice: async body => (payments.has(body) ? { refundedTxnId: body } : null),
+
+    /** Returns the receipt, which is also the transaction id. */
+    createPayment(accountToken) {
+      const storeTxnId = randomUUID();
+      payments.set(storeTxnId, { storeTxnId, accountToken, price: '₹999' });
+      return storeTxnId;
+    },
+    isRefunded: storeTxnId => refundedIds.has(storeTxnId),
+  };
+}

@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { MODES, type ListingDetails } from '../../../domain/listing/details';
 import { deriveFields, type Listing } from '../../../domain/listing/listing';
 import { MINUTE, type Millis } from '../../../domain/time';
+import { getBillingKey } from '../../../functions/src/helpers/accountToken';
 import type { SampleAccount } from '../accounts';
 import { inventDetails } from '../catalogue/details';
 import { createGallery, type Picture } from '../catalogue/gallery';
@@ -44,6 +45,7 @@ function liveListing(
     ...details,
     ...deriveFields(details),
     id,
+    billingKey: getBillingKey(id),
     sellerId: seller.id,
     sellerName: seller.name,
     sellerKind: seller.sellerKind ?? 'owner',

@@ -6,6 +6,7 @@ import PdfView from './PdfView';
 import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { places } from './places';
+import { savePdf } from './savePdf';
 import VideoView from './VideoView';
 import { startVoiceRecording } from './voiceRecording';
 
@@ -19,6 +20,7 @@ export function createBrowserDevice(phoneName: string): Device {
     vibrate: outcome => navigator.vibrate?.(VIBRATIONS[outcome]),
     permissions,
     places,
+    savePdf,
     startVoiceRecording,
     PdfView,
     VideoView,

@@ -1,25 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { formatMobile } from '../../../domain/phone';
-import { SECOND } from '../../../domain/time';
-import { readInbox, type Sms } from '../../readInbox';
+import { readInbox } from '../../readInbox';
 import Section from './Section';
+import { usePolling } from './usePolling';
 
 const MESSAGES_SHOWN = 5;
 
 export default function InboxSection(): ReactElement {
-  const [messages, setMessages] = useState<Sms[]>([]);
-  const [reachable, setReachable] = useState(true);
-
-  useEffect(() => {
-    async function refresh(): Promise<void> {
-      const inbox = await readInbox(window.location.origin).catch(() => null);
-      setReachable(inbox !== null);
-      if (inbox) setMessages(inbox.slice(0, MESSAGES_SHOWN));
-    }
-    void refresh();
-    const timer = setInterval(refresh, SECOND);
-    return () => clearInterval(timer);
-  }, []);
+  const inbox = usePolling(readInbox);
+  const reachable = inbox !== null;
+  const messages = inbox?.slice(0, MESSAGES_SHOWN) ?? [];
 
   return (
     <Section title="SMS inbox">

@@ -5,6 +5,7 @@ import InboxSection from './InboxSection';
 import PhoneFrame from './PhoneFrame';
 import { SCREEN_SIZES, type Desk } from './phones';
 import PhonesSection from './PhonesSection';
+import StoreSection from './StoreSection';
 import VoiceSection from './VoiceSection';
 
 export default function Preview(): ReactElement {
@@ -27,6 +28,7 @@ export default function Preview(): ReactElement {
         </header>
         <PhonesSection desk={desk} onChange={setDesk} />
         <AccountsSection desk={desk} onChoose={chosen => setDesk({ ...desk, chosen })} />
+        <StoreSection />
         <InboxSection />
         <VoiceSection />
       </aside>

@@ -13,6 +13,8 @@ import { relistListing, submitListing } from '../services/listings/submitListing
 import { withdrawListing } from '../services/listings/withdrawListing';
 import { markThreadRead } from '../services/messaging/markThreadRead';
 import { openThread } from '../services/messaging/openThread';
+import { declineOrder, recordFindings } from '../services/reports/reportDesk';
+import { getReportOffer, submitReceipt } from '../services/reports/submitReceipt';
 import { applyAsSeller, decideSeller } from '../services/sellers';
 import { requestCode, verifyCode } from '../services/signIn';
 import type { Callers } from './admit';
@@ -46,6 +48,10 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   askAdvisor,
   clearAdvisorHistory,
   transcribeVoice,
+  getReportOffer,
+  submitReceipt,
+  recordFindings,
+  declineOrder,
   draftListing: async (_context, _caller, { facts, notes, lang }) =>
     composeListingText(facts, notes, lang),
 };

@@ -14,8 +14,10 @@ import type { Message } from '../../../domain/messaging/message';
 import type { Thread } from '../../../domain/messaging/thread';
 import type { SellerApplication } from '../../../domain/sellerApplication';
 import type { Millis } from '../../../domain/time';
+import type { TitleFindings } from '../../../domain/titleReport/findings';
+import type { ReportFile, ReportOrder, ReportPurchase } from '../../../domain/titleReport/purchase';
 import type { User } from '../../../domain/user';
-import type { StoredFile } from '../ports';
+import type { StoredFile, StorePayment } from '../ports';
 
 /** `signInCodes/{keyed hash of the number}` */
 export interface SignInRecord {
@@ -47,6 +49,13 @@ export interface ViewMarker {
   expiresAt: Timestamp;
 }
 
+/** `payments/{hash of storeTxnId}`: the ledger. Its purchase has the same id. */
+export interface Payment extends Pick<StorePayment, 'storeTxnId' | 'price'> {
+  userId: string;
+  paidAt: Timestamp;
+  refundedAt: Timestamp | null;
+}
+
 export interface Collections {
   users: CollectionReference<User<Timestamp>>;
   sellerApplications: CollectionReference<SellerApplication<Timestamp>>;
@@ -66,6 +75,11 @@ export interface Collections {
   getMessages(threadId: string): CollectionReference<Message<Timestamp>>;
   getBlocks(userId: string): CollectionReference<Block>;
   flags: CollectionReference<Flag<Timestamp>>;
+  payments: CollectionReference<Payment>;
+  purchases: CollectionReference<ReportPurchase<Timestamp>>;
+  getReportFile(purchaseId: string): DocumentReference<ReportFile>;
+  reportOrders: CollectionReference<ReportOrder<Timestamp>>;
+  titleFindings: CollectionReference<TitleFindings<Timestamp>>;
   getAdvisorTurns(userId: string): CollectionReference<AdvisorTurn<Timestamp>>;
 }
 
@@ -89,6 +103,11 @@ export function collectionsOf(db: Firestore): Collections {
     getMessages: threadId => at(`threads/${threadId}/messages`),
     getBlocks: userId => at(`users/${userId}/blocks`),
     flags: at('flags'),
+    payments: at('payments'),
+    purchases: at('purchases'),
+    getReportFile: purchaseId => at<ReportFile>(`purchases/${purchaseId}/files`).doc('pdf'),
+    reportOrders: at('reportOrders'),
+    titleFindings: at('titleFindings'),
     getAdvisorTurns: userId => at(`users/${userId}/advisorTurns`),
   };
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../helpers/context';
+import { runAllTasks } from '../services/scheduledTasks';
 import { changeReviewer } from './reviewers';
 
 export interface Command {
@@ -16,5 +17,12 @@ export const COMMANDS = new Map<string, Command>([
   [
     'revoke-reviewer',
     { usage: 'PHONE', run: (context, args) => changeReviewer(context, args, false) },
+  ],
+  [
+    'run-tasks',
+    {
+      usage: '',
+      run: context => runAllTasks(context).then(() => 'Ran every scheduled task once.'),
+    },
   ],
 ]);

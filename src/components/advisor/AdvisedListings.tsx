@@ -14,6 +14,7 @@ import Slab from '../kit/Slab';
 import Words from '../kit/Words';
 import CheckBadge, { reraBadge } from '../listing/CheckBadge';
 import ListingRow from '../listing/ListingRow';
+import ReportRow from '../report/ReportRow';
 import TradeOffTable from './TradeOffTable';
 
 /** A reply's listings as they are now, which may differ from when it was written. */
@@ -60,6 +61,7 @@ export default function AdvisedListings({ turn }: { turn: AdvisorTurn }): ReactE
               </Words>
             </Row>
           )}
+          {kind === 'legal' && listing && <ReportRow listingId={listing.id} />}
         </Column>
       ))}
       {kind === 'matches' && liveListings.length > 1 && (

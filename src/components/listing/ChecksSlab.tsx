@@ -6,6 +6,7 @@ import { wordDate } from '../../i18n/dates';
 import Column from '../kit/Column';
 import Slab from '../kit/Slab';
 import Words from '../kit/Words';
+import ReportRow from '../report/ReportRow';
 import CheckBadge, { reraBadge, type Badge } from './CheckBadge';
 
 export default function ChecksSlab({ listing }: { listing: Listing }): ReactElement | null {
@@ -26,6 +27,7 @@ export default function ChecksSlab({ listing }: { listing: Listing }): ReactElem
           </Words>
         </Column>
       ))}
+      <ReportRow listingId={listing.id} />{' '}
     </Slab>
   );
 }

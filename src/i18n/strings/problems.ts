@@ -35,6 +35,7 @@ export const problems = inEveryLanguage({
     reasonNeeded: 'Write the reason, so that the seller can put it right.',
     launchNeedsRera: 'A new launch must pass the RERA check.',
     budgetOrder: 'The highest budget is below the lowest.',
+    dateNotRecent: 'Each check needs a date from the last seven days.',
   },
   hi: {
     required: 'यह ज़रूरी है।',
@@ -69,6 +70,7 @@ export const problems = inEveryLanguage({
     reasonNeeded: 'कारण लिखें, ताकि विक्रेता उसे ठीक कर सके।',
     launchNeedsRera: 'नए लॉन्च का RERA जाँच में पास होना ज़रूरी है।',
     budgetOrder: 'अधिकतम बजट न्यूनतम से कम है।',
+    dateNotRecent: 'हर जाँच की तारीख़ पिछले सात दिनों की होनी चाहिए।',
   },
   te: {
     required: 'ఇది తప్పనిసరి.',
@@ -103,5 +105,6 @@ export const problems = inEveryLanguage({
     reasonNeeded: 'విక్రేత సరిచేసుకునేలా కారణం రాయండి.',
     launchNeedsRera: 'కొత్త లాంచ్ RERA తనిఖీలో తప్పక పాస్ కావాలి.',
     budgetOrder: 'గరిష్ఠ బడ్జెట్ కనిష్ఠం కంటే తక్కువగా ఉంది.',
+    dateNotRecent: 'ప్రతి తనిఖీ తేదీ గత ఏడు రోజుల్లోనిది అయి ఉండాలి.',
   },
 });

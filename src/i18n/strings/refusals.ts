@@ -40,6 +40,11 @@ export const refusals = inEveryLanguage({
     clipNotUnderstood: 'That was not clear. Try somewhere quieter, or type.',
     voiceUnavailable: 'Voice is not available right now. Type instead.',
     microphoneFailed: 'The microphone is not working. Type instead.',
+    billingUnavailable: 'Reports cannot be bought right now.',
+    paymentFailed: 'The store could not take the payment. Try again.',
+    receiptInvalid: 'That payment could not be verified for this account.',
+    receiptUnsent:
+      'You have paid, but Pakka could not record it yet. It will when you next open the app online, with no second charge.',
   },
   hi: {
     unreachable: 'पक्का से संपर्क नहीं हो सका। इंटरनेट जाँचकर फिर कोशिश करें।',
@@ -79,6 +84,11 @@ export const refusals = inEveryLanguage({
     clipNotUnderstood: 'बात साफ़ नहीं थी। शांत जगह पर बोलें या लिखें।',
     voiceUnavailable: 'आवाज़ की सुविधा अभी उपलब्ध नहीं है। लिखकर पूछें।',
     microphoneFailed: 'माइक्रोफ़ोन काम नहीं कर रहा। लिखकर पूछें।',
+    billingUnavailable: 'रिपोर्ट अभी ख़रीदी नहीं जा सकती।',
+    paymentFailed: 'स्टोर भुगतान नहीं ले सका। फिर कोशिश करें।',
+    receiptInvalid: 'इस खाते के लिए उस भुगतान की पुष्टि नहीं हुई।',
+    receiptUnsent:
+      'भुगतान हो गया, पर Pakka में अभी दर्ज नहीं हुआ। अगली बार ऐप ऑनलाइन खोलने पर दर्ज होगा, दोबारा पैसा नहीं कटेगा।',
   },
   te: {
     unreachable: 'పక్కాకు కనెక్ట్ కాలేకపోయాం. ఇంటర్నెట్ చూసి మళ్లీ ప్రయత్నించండి.',
@@ -118,5 +128,10 @@ export const refusals = inEveryLanguage({
     clipNotUnderstood: 'స్పష్టంగా వినిపించలేదు. నిశ్శబ్దంగా ఉన్న చోట చెప్పండి లేదా టైప్ చేయండి.',
     voiceUnavailable: 'వాయిస్ ఇప్పుడు అందుబాటులో లేదు. టైప్ చేయండి.',
     microphoneFailed: 'మైక్రోఫోన్ పనిచేయడం లేదు. టైప్ చేయండి.',
+    billingUnavailable: 'రిపోర్టులను ఇప్పుడు కొనలేరు.',
+    paymentFailed: 'స్టోర్‌లో చెల్లింపు జరగలేదు. మళ్లీ ప్రయత్నించండి.',
+    receiptInvalid: 'ఈ ఖాతాకు ఆ చెల్లింపును నిర్ధారించలేకపోయాం.',
+    receiptUnsent:
+      'చెల్లింపు జరిగింది, కానీ Pakkaలో ఇంకా నమోదు కాలేదు. ఈసారి ఆన్‌లైన్‌లో యాప్ తెరిచినప్పుడు నమోదవుతుంది, మళ్లీ డబ్బు కట్ కాదు.',
   },
 });

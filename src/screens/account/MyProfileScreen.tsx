@@ -32,6 +32,13 @@ export default function MyProfileScreen(): ReactElement {
         <RoleChoice />
         {roles.includes('seller') && <SellingRows />}
       </Slab>
+      <Slab gap="lg">
+        <MenuRow
+          icon="document-text-outline"
+          label={t('report.myReports')}
+          onPress={() => navigation.navigate('MyReports')}
+        />
+      </Slab>
       <Slab>
         <Field label={t('profile.language')}>
           <LanguageChoice />

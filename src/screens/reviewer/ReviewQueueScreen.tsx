@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import ChipTabs from '../../components/kit/ChipTabs';
 import Page from '../../components/kit/Page';
 import ListingQueue from '../../components/review/ListingQueue';
+import OrderQueue from '../../components/review/OrderQueue';
 import SellerQueue from '../../components/review/SellerQueue';
 import { theme } from '../../constants/theme';
 
-const QUEUES = { listings: ListingQueue, sellers: SellerQueue };
+const QUEUES = { listings: ListingQueue, sellers: SellerQueue, orders: OrderQueue };
 type QueueName = keyof typeof QUEUES;
 
 export default function ReviewQueueScreen(): ReactElement {

@@ -1,9 +1,14 @@
 import type { CallInput, CallName, CallResult } from '../../../domain/calls/contract';
-import type { Page } from '../../../domain/queries/querySpec';
+import {
+  toPage,
+  type Page,
+  type QuerySpec,
+  type TimeCursor,
+} from '../../../domain/queries/querySpec';
 import { Refusal, type RefusalFacts } from '../../../domain/refusal';
 import { callServer } from '../../services/callServer';
 import { withDeadline } from '../../services/deadline';
-import type { Watch } from '../../services/documents';
+import { readQuery, type Watch } from '../../services/documents';
 import { factsOf } from '../../services/refusals';
 import type { Services } from '../../services/services';
 import { phoneSlice } from '../slices/phoneSlice';
@@ -103,4 +108,12 @@ export function pagedBy<Item, Cursor>(cursorOf: (last: Item) => Cursor): Paging<
       return hasMore && last ? cursorOf(last) : undefined;
     },
   };
+}
+
+export function createPageReader<Item>(
+  buildSpec: (after: TimeCursor | null) => QuerySpec,
+): QueryFn<{ pageParam: TimeCursor | null }, Page<Item>> {
+  return reading(async ({ firebase }, { pageParam }) =>
+    toPage(await readQuery<Item>(firebase, buildSpec(pageParam))),
+  );
 }

@@ -7,11 +7,12 @@ import { api } from '../api/api';
 import type { RootState } from '../rootReducer';
 import { profileReceived, userChanged } from '../slices/sessionSlice';
 import type { AppThunk } from '../storeTypes';
+import { watchUnfinishedPayments } from './payments';
 import { subscribeToPush, unregisterPush } from './push';
 import { followShortlist } from './shortlist';
 
 /** What runs for as long as a member is signed in. The rules deny all of it without a profile. */
-const FOLLOWERS = [followShortlist, subscribeToPush];
+const FOLLOWERS = [followShortlist, subscribeToPush, watchUnfinishedPayments];
 
 const followUser =
   (userId: string): AppThunk<Stop> =>
@@ -60,7 +61,8 @@ export const followSession =
     };
   };
 
-export const hasUnsentWork = ({ drafts, attachments, outbox }: RootState): boolean =>
+export const hasUnsentWork = ({ drafts, attachments, outbox, findingDrafts }: RootState): boolean =>
+  Object.keys(findingDrafts).length > 0 ||
   outbox.some(({ status }) => status !== 'sent') ||
   Object.values(drafts).some(draft => draft.unsaved > 0) ||
   attachments.some(({ formId, uploadState }) => !drafts[formId] || uploadState !== 'done');

@@ -8,6 +8,7 @@ import { isRepeatedDecision, recordDecision, type Decision } from '../../helpers
 import { timestampNow, type Context } from '../../helpers/context';
 import type { Member } from '../accounts';
 import { notifyUser } from '../notifications';
+import { requireReviewable } from './requireReviewable';
 
 export async function decideListing(
   context: Context,
@@ -17,10 +18,7 @@ export async function decideListing(
   const { listings, verifications } = context.collections;
   const ref = listings.doc(listingId);
   const outcome = await context.db.runTransaction(async transaction => {
-    const listing = (await transaction.get(ref)).data();
-    if (!listing || listing.status === 'draft') throw new Refusal('notFound');
-    if (listing.sellerId === reviewer.id) throw new Refusal('ownCase');
-    if (listing.revision !== revision) throw new Refusal('stale');
+    const listing = requireReviewable((await transaction.get(ref)).data(), reviewer.id, revision);
 
     const judgement = judge(review, listing);
     if ('problem' in judgement) {

@@ -1,8 +1,11 @@
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { CallInput } from '../../../../domain/calls/contract';
 import type { SellerListing } from '../../../../domain/listing/listing';
+import { buildDeletedListingsQuery } from '../../../../domain/queries/maintenanceQueries';
 import { Refusal } from '../../../../domain/refusal';
+import { buildQuery } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
+import { processEach } from '../../helpers/processEach';
 import type { Member } from '../accounts';
 import { dropFiles, removeDroppedFiles } from '../attachments';
 import { deleteParts, readParts } from './listingParts';
@@ -18,10 +21,13 @@ export async function wasDeleted(
   return (await transaction.get(collections.retiredListings.doc(listingId))).exists;
 }
 
-/** Removes a listing with its parts and their files. */
+/** Removes a listing with its parts and their files, unless a paid report is waiting on it. */
 export async function purgeListing(context: Context, listingId: string): Promise<void> {
-  const { listings, retiredListings } = context.collections;
+  const { listings, retiredListings, reportOrders, titleFindings } = context.collections;
   const ref = listings.doc(listingId);
+  // No order can be added after this check, because the listing is no longer live.
+  if (!(await reportOrders.where('listingId', '==', listingId).limit(1).get()).empty) return;
+
   const sellerId = await context.db.runTransaction(async transaction => {
     const listing = (await transaction.get(ref)).data();
     if (!listing) return undefined;
@@ -37,6 +43,7 @@ export async function purgeListing(context: Context, listingId: string): Promise
     });
     deleteParts(context, transaction, listingId, parts);
     transaction.delete(ref);
+    transaction.delete(titleFindings.doc(listingId));
     if (listing.status !== 'draft') transaction.set(retiredListings.doc(listingId), {});
     return listing.sellerId;
   });
@@ -59,4 +66,9 @@ export async function deleteListing(
     });
   }
   await purgeListing(context, listingId);
+}
+
+export async function purgeDeletedListings(context: Context): Promise<void> {
+  const { docs } = await buildQuery(context, buildDeletedListingsQuery()).select().get();
+  await processEach(docs, ({ id }) => purgeListing(context, id), 1);
 }

@@ -5,6 +5,7 @@ import { checkedChanges, statusAfter } from '../../../../domain/listing/lifecycl
 import { deriveFields, type Listing } from '../../../../domain/listing/listing';
 import { papersMissing } from '../../../../domain/listing/submission';
 import { Refusal } from '../../../../domain/refusal';
+import { getBillingKey } from '../../helpers/accountToken';
 import { alreadyHolds } from '../../helpers/alreadyHolds';
 import { timestampNow, type Context } from '../../helpers/context';
 import type { Member } from '../accounts';
@@ -21,16 +22,27 @@ const NEVER_SUBMITTED = {
   deletedAt: null,
 };
 
-const nextRevision = ({ revision }: { revision: number }, submittedAt: Timestamp) =>
-  ({
-    status: 'pending',
-    revision: revision + 1,
-    checks: null,
-    rejection: null,
-    rejectReason: null,
-    withdrawReason: null,
-    submittedAt,
-  }) satisfies Partial<Listing<Timestamp>>;
+type RevisionFields =
+  | 'status'
+  | 'revision'
+  | 'checks'
+  | 'rejection'
+  | 'rejectReason'
+  | 'withdrawReason'
+  | 'submittedAt';
+
+export const createNextRevision = (
+  { revision }: { revision: number },
+  submittedAt: Timestamp,
+): Pick<Listing<Timestamp>, RevisionFields> => ({
+  status: 'pending',
+  revision: revision + 1,
+  checks: null,
+  rejection: null,
+  rejectReason: null,
+  withdrawReason: null,
+  submittedAt,
+});
 
 export async function submitListing(
   context: Context,
@@ -64,10 +76,11 @@ export async function submitListing(
     const now = timestampNow(context);
     const history = earlier ?? { ...NEVER_SUBMITTED, createdAt: stored?.createdAt ?? now };
     const listing: Listing<Timestamp> = {
-      ...(keepsStatus ? earlier : { ...history, ...nextRevision(history, now) }),
+      ...(keepsStatus ? earlier : { ...history, ...createNextRevision(history, now) }),
       ...details,
       ...deriveFields(details),
       id: listingId,
+      billingKey: getBillingKey(listingId),
       sellerId,
       sellerName,
       sellerKind,

@@ -16,6 +16,7 @@ export const mkdir = jest.fn(async path => disk.mkdirSync(path, { recursive: tru
 export const unlink = jest.fn(async path => disk.rmSync(path, { recursive: true }));
 export const copyFile = async (from, to) =>
   disk.copyFileSync(from, to, disk.constants.COPYFILE_EXCL);
+export const writeFile = async (path, data, encoding) => disk.writeFileSync(path, data, encoding);
 export const readDir = async path =>
   disk.readdirSync(path).map(name => ({ name, path: `${path}/${name}` }));
 export const hash = async (path, algorithm) =>

@@ -1,0 +1,6 @@
+import type { QuerySpec } from './querySpec';
+
+export const buildDeletedListingsQuery = (): QuerySpec => ({
+  from: 'listings',
+  where: [['deletedAt', '>', new Date(0)]],
+});

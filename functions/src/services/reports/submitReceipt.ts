@@ -1,0 +1,72 @@
+import { GrpcStatus, type Timestamp } from 'firebase-admin/firestore';
+import type { CallInput } from '../../../../domain/calls/contract';
+import type { ReportOffer } from '../../../../domain/calls/reportCalls';
+import type { Listing } from '../../../../domain/listing/listing';
+import { createListingSnapshot } from '../../../../domain/messaging/thread';
+import { Refusal } from '../../../../domain/refusal';
+import { isActivePurchase } from '../../../../domain/titleReport/purchase';
+import { createAccountToken, getBillingKey, parseAccountToken } from '../../helpers/accountToken';
+import { readRows } from '../../helpers/buildQuery';
+import { timestampNow, type Context } from '../../helpers/context';
+import { deriveId } from '../../helpers/deriveId';
+import { unless } from '../../helpers/failure';
+import type { Member } from '../accounts';
+import { tryAdvancePurchase } from './advancePurchase';
+import { readCurrentFindings } from './currentFindings';
+import { NO_REPORT, queryPurchases } from './purchaseTransitions';
+
+export async function getReportOffer(
+  context: Context,
+  user: Member,
+  { listingId }: CallInput<'getReportOffer'>,
+): Promise<ReportOffer> {
+  if (!context.ports.billing) throw new Refusal('billingUnavailable');
+  const [listing, purchases, findings] = await Promise.all([
+    context.collections.listings.doc(listingId).get(),
+    readRows(queryPurchases(context, user.id, listingId)),
+    readCurrentFindings(context, listingId),
+  ]);
+  const isAlreadyBought = purchases.some(isActivePurchase);
+  if (listing.data()?.status !== 'live' && !isAlreadyBought) throw new Refusal('listingNotLive');
+  return {
+    accountToken: createAccountToken(user.id, listingId),
+    isAlreadyBought,
+    findingsRecordedAt: findings?.recordedAt.toMillis() ?? null,
+  };
+}
+
+export async function submitReceipt(
+  context: Context,
+  { id: userId }: Member,
+  { receipt }: CallInput<'submitReceipt'>,
+): Promise<void> {
+  const { db, collections, ports } = context;
+  if (!ports.billing) throw new Refusal('billingUnavailable');
+  const payment = await ports.billing.verifyReceipt(receipt);
+  const { userKey, listingKey } = parseAccountToken(payment?.accountToken ?? '');
+  if (!payment || userKey !== getBillingKey(userId)) throw new Refusal('receiptInvalid');
+
+  const [listing] = (await readRows(
+    collections.listings.where('billingKey', '==', listingKey),
+  )) as Listing<Timestamp>[];
+  const { storeTxnId, price } = payment;
+  const id = deriveId(storeTxnId);
+  const paidAt = timestampNow(context);
+  const batch = db
+    .batch()
+    .create(collections.payments.doc(id), { storeTxnId, price, userId, paidAt, refundedAt: null })
+    .create(collections.purchases.doc(id), {
+      ...NO_REPORT,
+      id,
+      userId,
+      storeTxnId,
+      paidAt,
+      listingId: listing?.id ?? null,
+      listing: listing ? createListingSnapshot(listing) : null,
+      state: 'pending',
+      failureReason: null,
+      refundStep: null,
+    });
+  const wasRecordedNow = await unless(GrpcStatus.ALREADY_EXISTS, batch.commit());
+  if (wasRecordedNow) await tryAdvancePurchase(context, id);
+}

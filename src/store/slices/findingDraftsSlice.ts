@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TitleCheck } from '../../../domain/titleReport/checks';
+import type { Finding, FindingResult } from '../../../domain/titleReport/findings';
+
+export type FindingsForm = Record<
+  TitleCheck,
+  Omit<Finding, 'result' | 'checkedOn'> & { result: FindingResult | null; checkedOn: string | null }
+>;
+
+/** A reviewer's unsent findings, by listing id. A title check takes longer than the app stays open. */
+export const findingDraftsSlice = createSlice({
+  name: 'findingDrafts',
+  initialState: {} as Record<string, FindingsForm>,
+  reducers: {
+    findingDraftChanged(
+      drafts,
+      { payload }: PayloadAction<{ listingId: string; values: FindingsForm | null }>,
+    ) {
+      if (payload.values) drafts[payload.listingId] = payload.values;
+      else delete drafts[payload.listingId];
+    },
+  },
+});
+
+export const { findingDraftChanged } = findingDraftsSlice.actions;
