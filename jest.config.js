@@ -1,4 +1,14 @@
-const esmOnlyPackages = ['@audio', '@wasm-audio-decoders', 'opus-decoder', 'simple-yenc'];
+const esmOnlyPackages = [
+  '@audio',
+  '@wasm-audio-decoders',
+  'opus-decoder',
+  'simple-yenc',
+  'fontkit',
+  'brotli',
+  'dfa',
+  'unicode-properties',
+  'unicode-trie',
+];
 
 const onNode = name => ({
   displayName: name,

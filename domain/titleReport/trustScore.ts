@@ -63,6 +63,6 @@ export function computeTrustScore(findings: Findings): number {
 export type ScoreBand = 'high' | 'medium' | 'low';
 
 export function getScoreBand(score: number): ScoreBand {
-  if (score >= 90) return 'high';
+  if (score >= 95) return 'high';
   return score >= 60 ? 'medium' : 'low';
 }

@@ -1,4 +1,4 @@
-import { GrpcStatus, type Timestamp } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 import type { CallInput } from '../../../../domain/calls/contract';
 import type { ReportOffer } from '../../../../domain/calls/reportCalls';
 import type { Listing } from '../../../../domain/listing/listing';
@@ -8,8 +8,8 @@ import { isActivePurchase } from '../../../../domain/titleReport/purchase';
 import { createAccountToken, getBillingKey, parseAccountToken } from '../../helpers/accountToken';
 import { readRows } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
+import { createOnce } from '../../helpers/createOnce';
 import { deriveId } from '../../helpers/deriveId';
-import { unless } from '../../helpers/failure';
 import type { Member } from '../accounts';
 import { tryAdvancePurchase } from './advancePurchase';
 import { readCurrentFindings } from './currentFindings';
@@ -40,7 +40,7 @@ export async function submitReceipt(
   { id: userId }: Member,
   { receipt }: CallInput<'submitReceipt'>,
 ): Promise<void> {
-  const { db, collections, ports } = context;
+  const { collections, ports } = context;
   if (!ports.billing) throw new Refusal('billingUnavailable');
   const payment = await ports.billing.verifyReceipt(receipt);
   const { userKey, listingKey } = parseAccountToken(payment?.accountToken ?? '');
@@ -52,21 +52,26 @@ export async function submitReceipt(
   const { storeTxnId, price } = payment;
   const id = deriveId(storeTxnId);
   const paidAt = timestampNow(context);
-  const batch = db
-    .batch()
-    .create(collections.payments.doc(id), { storeTxnId, price, userId, paidAt, refundedAt: null })
-    .create(collections.purchases.doc(id), {
-      ...NO_REPORT,
-      id,
-      userId,
-      storeTxnId,
-      paidAt,
-      listingId: listing?.id ?? null,
-      listing: listing ? createListingSnapshot(listing) : null,
-      state: 'pending',
-      failureReason: null,
-      refundStep: null,
-    });
-  const wasRecordedNow = await unless(GrpcStatus.ALREADY_EXISTS, batch.commit());
+  // Two single writes, because racing batches lock each other. A retry completes the second.
+  await createOnce(collections.payments.doc(id), {
+    storeTxnId,
+    price,
+    userId,
+    paidAt,
+    refundedAt: null,
+  });
+  const wasRecordedNow = await createOnce(collections.purchases.doc(id), {
+    ...NO_REPORT,
+    id,
+    userId,
+    storeTxnId,
+    paidAt,
+    listingId: listing?.id ?? null,
+    listing: listing ? createListingSnapshot(listing) : null,
+    state: 'pending',
+    failureReason: null,
+    refundStep: null,
+  });
+
   if (wasRecordedNow) await tryAdvancePurchase(context, id);
 }
