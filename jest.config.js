@@ -4,6 +4,8 @@ const esmOnlyPackages = [
   'opus-decoder',
   'simple-yenc',
   'fontkit',
+  'linebreak',
+  'png-js',
   'brotli',
   'dfa',
   'unicode-properties',
@@ -15,7 +17,7 @@ const onNode = name => ({
   testEnvironment: 'node',
   roots: [`<rootDir>/test/${name}`],
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.(m?js|tsx?)$': [
       'babel-jest',
       {
         configFile: false,

@@ -38,3 +38,9 @@ export function findContactDetails(text: string): 'hasPhoneNumber' | 'hasLink' |
   if (PHONE_NUMBER.test(unexplained)) return 'hasPhoneNumber';
   return [WEB_ADDRESS, LINK_MARK, EMAIL].some(link => link.test(plain)) ? 'hasLink' : null;
 }
+
+const LONG_DIGIT_RUN = /\+?\p{Nd}(?:[\s.()_\p{Pd}\p{Cf}]{0,3}\p{Nd}){9,}/gu;
+
+/** Masks every run of ten or more digits. Hiding a RERA number is better than missing a phone's. */
+export const maskPhoneNumbers = (text: string): string =>
+  text.replace(LONG_DIGIT_RUN, '••••••••••');

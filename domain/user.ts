@@ -12,6 +12,7 @@ export const SELLER_KINDS = ['owner', 'agent', 'builder'] as const;
 export type SellerKind = (typeof SELLER_KINDS)[number];
 
 export const MAX_NAME_LENGTH = 80;
+export const DELETE_CONFIRMATION = 'DELETE';
 
 /** `users/{id}` */
 export interface User<Time = Millis> {

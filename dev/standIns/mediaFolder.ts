@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Visibility } from '../../domain/files';
 import type { MediaStore, StoredFile } from '../../functions/src/ports';
@@ -78,6 +78,13 @@ export function createMediaFolder(dir: string, { origin = '', now = Date.now } =
     admits(path, expires, signature) {
       const entry = read(path);
       return entry !== null && now() < expires && signature === sign(entry, expires);
+    },
+    async removeUnsealed(uploaderId) {
+      const paths = existsSync(dir) ? await readdir(dir, { recursive: true }) : [];
+      const unsealed = paths.filter(
+        path => read(path)?.file.uploaderId === uploaderId && !this.isSealed(path),
+      );
+      await Promise.all(unsealed.map(path => this.remove(path)));
     },
     async remove(path) {
       if (OWN_PATH.test(path)) await rm(join(dir, path), { recursive: true, force: true });

@@ -4,7 +4,7 @@ import { LANGUAGES } from '../language';
 import { MAX_REASON_LENGTH } from '../listing/review';
 import { applicationSchema } from '../sellerApplication';
 import { CODE_LENGTH } from '../signInCode';
-import { CHOSEN_ROLES } from '../user';
+import { CHOSEN_ROLES, DELETE_CONFIRMATION } from '../user';
 import { defineCall, returns } from './defineCall';
 
 export const MAX_TYPED_PHONE_LENGTH = 40;
@@ -42,6 +42,13 @@ export const accountCalls = {
     input: object({ role: choiceField(CHOSEN_ROLES) }),
     result: returns(),
     perHour: 60,
+  }),
+  /** Once this resolves the account is closed. The server finishes whatever is left by itself. */
+  deleteAccount: defineCall({
+    access: 'member',
+    input: object({ confirmation: choiceField([DELETE_CONFIRMATION]) }),
+    result: returns(),
+    perHour: 10,
   }),
   applyAsSeller: defineCall({
     access: 'member',

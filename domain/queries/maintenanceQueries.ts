@@ -1,6 +1,16 @@
-import type { QuerySpec } from './querySpec';
+import type { Condition, QuerySpec } from './querySpec';
+
+const IS_DELETED: Condition = ['deletedAt', '>', new Date(0)];
 
 export const buildDeletedListingsQuery = (): QuerySpec => ({
   from: 'listings',
-  where: [['deletedAt', '>', new Date(0)]],
+  where: [IS_DELETED],
+});
+
+export const buildDeletedUsersQuery = (): QuerySpec => ({ from: 'users', where: [IS_DELETED] });
+
+export const buildBlocksOfUserQuery = (blockedId: string): QuerySpec => ({
+  from: 'blocks',
+  acrossParents: true,
+  where: [['blockedId', '==', blockedId]],
 });

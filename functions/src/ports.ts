@@ -29,6 +29,8 @@ export interface MediaStore {
   link(path: string, lifetime: number): Promise<string>;
   /** Succeeds if the file is already gone. */
   remove(path: string): Promise<void>;
+  /** Removes every file of this user that was never sealed, which no document may know of. */
+  removeUnsealed(uploaderId: string): Promise<void>;
 }
 
 export interface PushService {

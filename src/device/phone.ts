@@ -13,6 +13,7 @@ import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { places } from './places';
 import { savePdf } from './savePdf';
+import { subscribeToUrls } from './subscribeToUrls';
 import { vibrate } from './vibrate';
 import VideoView from './VideoView';
 import { startVoiceRecording } from './voiceRecording';
@@ -35,6 +36,7 @@ export function openPhone({ googleMapsKey }: { googleMapsKey: string }): Phone {
       permissions,
       places,
       savePdf,
+      subscribeToUrls,
       startVoiceRecording,
       PdfView,
       VideoView,

@@ -7,11 +7,14 @@ import {
   types,
 } from '@react-native-documents/picker';
 import {
+  launchCamera,
   launchImageLibrary,
   type Asset,
   type ImageLibraryOptions,
+  type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { PDF } from '../../domain/files';
+import { MAX_VIDEO_SEC } from '../../domain/listing/submission';
 import { Refusal } from '../../domain/refusal';
 import type { PickedFile, Pickers } from '../services/device';
 import { pathOf } from './paths';
@@ -25,17 +28,19 @@ function asPicked({ uri, type, fileSize, duration }: Asset): PickedFile {
   return { uri, contentType: type, bytes: fileSize, durationSec: duration || null };
 }
 
-async function fromGallery(options: ImageLibraryOptions): Promise<PickedFile[]> {
-  const {
-    assets = [],
-    errorCode,
-    errorMessage,
-  } = await launchImageLibrary({
-    ...options,
-    assetRepresentationMode: 'compatible',
-  });
+function readPickerResponse({
+  assets = [],
+  errorCode,
+  errorMessage,
+}: ImagePickerResponse): PickedFile[] {
   if (errorCode) throw new Error(errorMessage ?? errorCode);
   return assets.map(asPicked);
+}
+
+async function pickFromGallery(options: ImageLibraryOptions): Promise<PickedFile[]> {
+  return readPickerResponse(
+    await launchImageLibrary({ ...options, assetRepresentationMode: 'compatible' }),
+  );
 }
 
 async function pdf(): Promise<PickedFile[]> {
@@ -59,13 +64,22 @@ async function pdf(): Promise<PickedFile[]> {
 
 export const pickers: Pickers = {
   photos: limit =>
-    fromGallery({
+    pickFromGallery({
       mediaType: 'photo',
       selectionLimit: limit,
       maxWidth: MAX_PICKED_EDGE,
       maxHeight: MAX_PICKED_EDGE,
       quality: 0.9,
     }),
-  video: () => fromGallery({ mediaType: 'video', selectionLimit: 1 }),
+  captureMedia: async mediaType =>
+    readPickerResponse(
+      await launchCamera({
+        mediaType,
+        maxWidth: MAX_PICKED_EDGE,
+        maxHeight: MAX_PICKED_EDGE,
+        durationLimit: MAX_VIDEO_SEC,
+      }),
+    ),
+  video: () => pickFromGallery({ mediaType: 'video', selectionLimit: 1 }),
   pdf,
 };

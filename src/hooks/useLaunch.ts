@@ -1,7 +1,10 @@
 import { useEffect, useLayoutEffect } from 'react';
+import { parseLink } from '../../domain/links';
+import { useServices } from '../contexts/ServicesContext';
 import { i18n } from '../i18n/i18n';
 import { followNetwork } from '../store/effects/network';
 import { followSession } from '../store/effects/session';
+import { pendingLinkChanged } from '../store/slices/phoneSlice';
 import { useLanguage } from './useLanguage';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -9,6 +12,7 @@ import { useAppDispatch, useAppSelector } from './useStore';
 export function useLaunch(): boolean {
   const dispatch = useAppDispatch();
   const lang = useLanguage();
+  const { device } = useServices();
   const restored = useAppSelector(state => state.phone.restored);
 
   useLayoutEffect(() => {
@@ -17,9 +21,13 @@ export function useLaunch(): boolean {
 
   useEffect(() => {
     if (!restored) return;
-    const stops = [dispatch(followNetwork()), dispatch(followSession())];
+    const stops = [
+      dispatch(followNetwork()),
+      dispatch(followSession()),
+      device.subscribeToUrls(url => dispatch(pendingLinkChanged(parseLink(url)))),
+    ];
     return () => stops.forEach(stop => stop());
-  }, [dispatch, restored]);
+  }, [device, dispatch, restored]);
 
   return restored;
 }

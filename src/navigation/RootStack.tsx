@@ -1,10 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ProfileContext } from '../contexts/ProfileContext';
 import { useAppSelector } from '../hooks/useStore';
 import ArrivalScreen from '../screens/account/ArrivalScreen';
 import BlockedUsersScreen from '../screens/account/BlockedUsersScreen';
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
 import LegalScreen from '../screens/account/LegalScreen';
 import SignInScreen from '../screens/account/SignInScreen';
 import WelcomeScreen from '../screens/account/WelcomeScreen';
@@ -42,6 +43,7 @@ const MEMBER_SCREENS = (
     <Screen name="Thread" component={ThreadScreen} />
     <Screen name="Enquiries" component={EnquiriesScreen} />
     <Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <Screen name="TitleReport" component={TitleReportScreen} />
     <Screen name="ReportPdf" component={ReportPdfScreen} />
     <Screen name="MyReports" component={MyReportsScreen} />
@@ -66,9 +68,14 @@ const REVIEWER_SCREENS = (
 export default function RootStack(): ReactElement {
   const { userId, profile } = useAppSelector(state => state.session);
   const container = useNavigationContainerRef<Routes>();
+  const [readyUserId, setReadyUserId] = useState<string>();
   return (
     <ProfileContext value={profile ?? null}>
-      <NavigationContainer key={profile?.id} ref={container} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        key={profile?.id}
+        ref={container}
+        onReady={() => setReadyUserId(profile?.id)}
+        documentTitle={{ enabled: false }}>
         <Navigator screenOptions={{ headerShown: false }}>
           {!userId && <Screen name="SignIn" component={SignInScreen} />}
           {!!userId && profile === undefined && <Screen name="Arrival" component={ArrivalScreen} />}
@@ -78,7 +85,7 @@ export default function RootStack(): ReactElement {
           <Screen name="Legal" component={LegalScreen} />
         </Navigator>
       </NavigationContainer>
-      {profile && <LinkHandler container={container} />}
+      {profile && profile.id === readyUserId && <LinkHandler container={container} />}
     </ProfileContext>
   );
 }

@@ -14,7 +14,7 @@ export type TabRoutes = {
 };
 export type TabName = keyof TabRoutes;
 
-export const LEGAL_PAGES = ['terms', 'privacy'] as const;
+export const LEGAL_PAGES = ['terms', 'privacy', 'contact', 'credits'] as const;
 
 export interface PrivateFile {
   kind: AttachmentKind;
@@ -35,6 +35,7 @@ export type Routes = {
   Thread: { threadId: string };
   Enquiries: { listingId: string };
   BlockedUsers: undefined;
+  DeleteAccount: undefined;
   TitleReport: { listingId: string };
   ReportPdf: { pdfPath: string };
   MyReports: undefined;

@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { Point } from '../../domain/geo';
 import type { MediaKind } from '../../domain/listing/submission';
+import type { Stop } from './keepWatching';
 
 /** A file in a temporary place. It may vanish, so whatever matters is kept through `KeptFiles`. */
 export interface PickedFile {
@@ -17,6 +18,8 @@ export interface Pickers {
   photos(limit: number): Promise<PickedFile[]>;
   video(): Promise<PickedFile[]>;
   pdf(): Promise<PickedFile[]>;
+  /** Opens the phone's own camera app, for when the in-app camera fails. Needs the camera permission. */
+  captureMedia(kind: MediaKind): Promise<PickedFile[]>;
 }
 
 /** The app's own folder. Files go by name, because the folder moves when the app is updated. */
@@ -105,6 +108,8 @@ export interface Device {
   vibrate: (outcome: 'success' | 'warning' | 'error') => void;
   permissions: Permissions;
   places: Places;
+  /** Reports each URL that opens the app, starting with the one that launched it. */
+  subscribeToUrls: (listener: (url: string) => void) => Stop;
   /** Lets the user choose where to save a PDF. Resolves if they cancel. */
   savePdf: (fileName: string, base64: string) => Promise<void>;
   /**

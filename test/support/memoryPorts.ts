@@ -25,6 +25,11 @@ export function memoryMedia() {
     remove: async path => {
       files.delete(path);
     },
+    async removeUnsealed(uploaderId) {
+      for (const [path, file] of files)
+        if (file.uploaderId === uploaderId && !sealed.has(path)) files.delete(path);
+    },
+
     has: path => files.has(path),
     isSealed: path => sealed.has(path),
     /** Stores a file that suits its purpose, apart from what `facts` says. */

@@ -1,5 +1,6 @@
 import { HOST } from '../../dev/stack/addresses';
 import { currentStack, webOrigin } from '../../dev/stack/environment';
+import { FUNCTIONS_REGION } from '../../domain/calls/contract';
 
 async function send(method, url, body?) {
   const headers = { 'Content-Type': 'application/json' };
@@ -26,4 +27,14 @@ export async function runWithoutTriggers(work) {
   } finally {
     await send('PUT', `${hubUrl}/enableBackgroundTriggers`);
   }
+}
+
+/** The emulator runs no schedule, but serves each scheduled function over HTTP. */
+export function runScheduledFunction(name) {
+  const { projectId, ports } = currentStack();
+  return send(
+    'POST',
+    `http://${HOST}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/${name}-0`,
+    {},
+  );
 }

@@ -1,13 +1,11 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { inGroups } from '../../../domain/lists';
 import type { Message } from '../../../domain/messaging/message';
 import { MINUTE } from '../../../domain/time';
+import { writeInBatches } from '../../../functions/src/helpers/writeInBatches';
 import type { Member } from '../../../functions/src/services/accounts';
 import { openThread } from '../../../functions/src/services/messaging/openThread';
 import { processMessage } from '../../../functions/src/services/messaging/processMessage';
 import { seedContext } from './context';
-
-const BATCH_SIZE = 500;
 
 interface ThreadPlan {
   buyer: Member;
@@ -19,7 +17,7 @@ interface ThreadPlan {
 /** Stores a conversation in which only the last message is unread, and returns its id. */
 export async function seedThread({ buyer, listingId, texts }: ThreadPlan): Promise<string> {
   const context = seedContext();
-  const { db, collections, ports } = context;
+  const { collections, ports } = context;
   const { threadId } = await openThread(context, buyer, { listingId });
   const sellerId: string = (await collections.threads.doc(threadId).get()).get('sellerId');
   const now = ports.now();
@@ -32,12 +30,9 @@ export async function seedThread({ buyer, listingId, texts }: ThreadPlan): Promi
       ? { ...message, readAt: sentAt, isProcessed: true }
       : { ...message, readAt: null };
   });
-  for (const group of inGroups(messages, BATCH_SIZE)) {
-    const batch = db.batch();
-    for (const message of group)
-      batch.set(collections.getMessages(threadId).doc(message.id), message);
-    await batch.commit();
-  }
+  await writeInBatches(context, messages, (batch, message) =>
+    batch.set(collections.getMessages(threadId).doc(message.id), message),
+  );
   const lastMessage = messages.at(-1);
   if (lastMessage) await processMessage(context, lastMessage);
   return threadId;

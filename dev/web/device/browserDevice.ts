@@ -7,6 +7,7 @@ import { permissions } from './permissions';
 import { pickers } from './pickers';
 import { places } from './places';
 import { savePdf } from './savePdf';
+import { subscribeToUrls } from './subscribeToUrls';
 import VideoView from './VideoView';
 import { startVoiceRecording } from './voiceRecording';
 
@@ -21,6 +22,7 @@ export function createBrowserDevice(phoneName: string): Device {
     permissions,
     places,
     savePdf,
+    subscribeToUrls,
     startVoiceRecording,
     PdfView,
     VideoView,

@@ -33,5 +33,6 @@ const withLength = async (video: File): Promise<PickedFile> => ({
 export const pickers: Pickers = {
   photos: async limit => (await chooseFiles('image/*', limit > 1)).map(asPicked),
   video: async () => Promise.all((await chooseFiles('video/*')).map(withLength)),
+  captureMedia: kind => (kind === 'video' ? pickers.video() : pickers.photos(1)),
   pdf: async () => (await chooseFiles(PDF)).map(asPicked),
 };

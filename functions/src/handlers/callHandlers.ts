@@ -5,6 +5,7 @@ import { chooseRole, createProfile } from '../services/accounts';
 import { askAdvisor, clearAdvisorHistory } from '../services/advisor/askAdvisor';
 import { transcribeVoice } from '../services/advisor/transcribeVoice';
 import { linkToPaper } from '../services/attachments';
+import { deleteAccount } from '../services/deletion/deleteAccount';
 import { submitFlag } from '../services/flags/submitFlag';
 import { countView } from '../services/listings/countView';
 import { decideListing } from '../services/listings/decideListing';
@@ -33,6 +34,7 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   verifyCode: (context, _caller, input) => verifyCode(context, input),
   createProfile,
   chooseRole,
+  deleteAccount,
   applyAsSeller,
   decideSeller,
   linkToPaper,

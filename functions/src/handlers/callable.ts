@@ -21,6 +21,7 @@ export type Callable = CallableFunction<unknown, Promise<unknown>>;
 const OPTIONS: Partial<Record<CallName, CallableOptions>> = {
   requestCode: { secrets: [SIGN_IN_CODE_KEY] },
   verifyCode: { secrets: [SIGN_IN_CODE_KEY] },
+  deleteAccount: { timeoutSeconds: 540 },
   submitReceipt: { memory: '512MiB' },
   recordFindings: { memory: '512MiB' },
   // docs/voice.md gives the basis of these estimates.

@@ -1,6 +1,7 @@
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { AuditEntry } from '../../../domain/audit';
 import type { Context } from './context';
+import { writeInBatches } from './writeInBatches';
 
 export type Decision = Omit<AuditEntry, 'id' | 'createdAt'>;
 
@@ -27,4 +28,14 @@ export async function isRepeatedDecision(
   return entries.docs
     .map(entry => entry.data())
     .some(entry => entry.actorId === actorId && entry.action === action && entry.note === note);
+}
+
+/** A reviewer's note may name the person that it is about. The decisions themselves stay. */
+export async function eraseAuditNotes(context: Context, subjectId: string): Promise<void> {
+  const { docs } = await context.collections.auditLog.where('subjectId', '==', subjectId).get();
+  await writeInBatches(
+    context,
+    docs.filter(doc => doc.data().note),
+    (batch, { ref }) => batch.update(ref, { note: '' }),
+  );
 }

@@ -123,12 +123,12 @@ export async function dropFiles(
   }
 }
 
-/** Never fails the edit that dropped them: what is left is tried again after the user's next one. */
-export async function removeDroppedFiles(context: Context, uploaderId: string): Promise<void> {
-  const { docs } = await context.collections.attachments
-    .where('uploaderId', '==', uploaderId)
-    .where('holder', '==', null)
-    .get();
+/** One user's, or everyone's. Never fails the edit that dropped them: a scheduled task retries. */
+export async function removeDroppedFiles(context: Context, uploaderId?: string): Promise<void> {
+  const dropped = context.collections.attachments.where('holder', '==', null);
+  const { docs } = await (
+    uploaderId ? dropped.where('uploaderId', '==', uploaderId) : dropped
+  ).get();
   await Promise.allSettled(
     docs.map(async doc => {
       await askStore(context, store => store.remove(doc.data().storagePath));

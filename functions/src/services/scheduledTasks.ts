@@ -1,5 +1,7 @@
 import type { Context } from '../helpers/context';
 import { processEach } from '../helpers/processEach';
+import { removeDroppedFiles } from './attachments';
+import { resumeDeletions } from './deletion/deleteAccount';
 import { purgeDeletedListings } from './listings/deleteListing';
 import { advanceOpenPurchases } from './reports/advancePurchase';
 
@@ -7,7 +9,7 @@ type Task = (context: Context) => Promise<void>;
 
 /** Every task is idempotent, and a run that times out is continued by the next. */
 export const SCHEDULED_TASKS = {
-  frequent: [advanceOpenPurchases],
+  frequent: [resumeDeletions, advanceOpenPurchases, removeDroppedFiles],
   daily: [purgeDeletedListings],
 } satisfies Record<string, Task[]>;
 

@@ -1,4 +1,5 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import type { UserRecord } from 'firebase-admin/auth';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import type { CallInput, CallResult } from '../../../domain/calls/contract';
 import { parseMobile } from '../../../domain/phone';
@@ -17,6 +18,7 @@ import type { Context } from '../helpers/context';
 import { logFailure, unless } from '../helpers/failure';
 import { SIGN_IN_CODE_KEY } from '../helpers/settings';
 import { allowance, tryLater, type Allowance } from '../helpers/throttle';
+import { deleteAuthUser } from './deletion/deletionSteps';
 
 function keyedHash(...parts: string[]): string {
   const key = SIGN_IN_CODE_KEY.value();
@@ -135,6 +137,20 @@ function spendCode(context: Context, phone: string, code: string): Promise<Refus
   });
 }
 
+async function findOrCreateAccount(context: Context, phoneNumber: string): Promise<UserRecord> {
+  const account = await unless(
+    'auth/user-not-found',
+    context.auth.getUserByPhoneNumber(phoneNumber),
+  );
+  if (account) {
+    const profile = (await context.collections.users.doc(account.uid).get()).data();
+    if (!profile?.deletedAt) return account;
+    // An interrupted deletion still holds the number.
+    await deleteAuthUser(context, account.uid);
+  }
+  return context.auth.createUser({ phoneNumber });
+}
+
 export async function verifyCode(
   context: Context,
   input: CallInput<'verifyCode'>,
@@ -143,10 +159,7 @@ export async function verifyCode(
   const refusal = await spendCode(context, phoneNumber, input.code);
   if (refusal) throw refusal;
 
-  const { auth } = context;
-  const account =
-    (await unless('auth/user-not-found', auth.getUserByPhoneNumber(phoneNumber))) ??
-    (await auth.createUser({ phoneNumber }));
+  const account = await findOrCreateAccount(context, phoneNumber);
   if (account.disabled) throw new Refusal('forbidden');
-  return { token: await auth.createCustomToken(account.uid) };
+  return { token: await context.auth.createCustomToken(account.uid) };
 }

@@ -8,9 +8,10 @@ import Signpost from '../kit/Signpost';
 interface Props {
   isDenied: boolean;
   onPick: () => void;
+  onOpenSystemCamera: () => void;
 }
 
-export default function NoCamera({ isDenied, onPick }: Props): ReactElement {
+export default function NoCamera({ isDenied, onPick, onOpenSystemCamera }: Props): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useServices().device;
   return (
@@ -20,6 +21,13 @@ export default function NoCamera({ isDenied, onPick }: Props): ReactElement {
         title={t(isDenied ? 'camera.denied' : 'refusals.cameraFailed')}
         text={t('camera.galleryWorks')}>
         <ActionButton icon="images-outline" label={t('camera.openGallery')} onPress={onPick} />
+        {!isDenied && (
+          <ActionButton
+            look="link"
+            label={t('camera.useSystemCamera')}
+            onPress={onOpenSystemCamera}
+          />
+        )}
         {isDenied && (
           <ActionButton
             look="link"

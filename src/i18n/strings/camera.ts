@@ -3,15 +3,8 @@ import { inEveryLanguage } from '../../../domain/language';
 export const camera = inEveryLanguage({
   en: {
     title: 'Camera',
-    kept: {
-      photo: 'Photos: {{kept}}',
-      video: 'Videos: {{kept}}',
-    },
-    shutter: {
-      photo: 'Take a photo',
-      video: 'Start recording',
-      stop: 'Stop recording',
-    },
+    kept: { photo: 'Photos: {{kept}}', video: 'Videos: {{kept}}' },
+    shutter: { photo: 'Take a photo', video: 'Start recording', stop: 'Stop recording' },
     flip: 'Flip the camera',
     flashOn: 'Turn the flash on',
     flashOff: 'Turn the flash off',
@@ -23,18 +16,12 @@ export const camera = inEveryLanguage({
     denied: 'The camera is not allowed.',
     galleryWorks: 'You can still choose from your gallery.',
     openGallery: 'Open the gallery',
+    useSystemCamera: 'Use the phone’s camera app',
   },
   hi: {
     title: 'कैमरा',
-    kept: {
-      photo: 'फ़ोटो: {{kept}}',
-      video: 'वीडियो: {{kept}}',
-    },
-    shutter: {
-      photo: 'फ़ोटो लें',
-      video: 'रिकॉर्डिंग शुरू करें',
-      stop: 'रिकॉर्डिंग रोकें',
-    },
+    kept: { photo: 'फ़ोटो: {{kept}}', video: 'वीडियो: {{kept}}' },
+    shutter: { photo: 'फ़ोटो लें', video: 'रिकॉर्डिंग शुरू करें', stop: 'रिकॉर्डिंग रोकें' },
     flip: 'कैमरा पलटें',
     flashOn: 'फ़्लैश चालू करें',
     flashOff: 'फ़्लैश बंद करें',
@@ -46,18 +33,12 @@ export const camera = inEveryLanguage({
     denied: 'कैमरे की अनुमति नहीं है।',
     galleryWorks: 'आप गैलरी से अब भी चुन सकते हैं।',
     openGallery: 'गैलरी खोलें',
+    useSystemCamera: 'फ़ोन का कैमरा ऐप खोलें',
   },
   te: {
     title: 'కెమెరా',
-    kept: {
-      photo: 'ఫోటోలు: {{kept}}',
-      video: 'వీడియోలు: {{kept}}',
-    },
-    shutter: {
-      photo: 'ఫోటో తీయండి',
-      video: 'రికార్డింగ్ మొదలుపెట్టండి',
-      stop: 'రికార్డింగ్ ఆపండి',
-    },
+    kept: { photo: 'ఫోటోలు: {{kept}}', video: 'వీడియోలు: {{kept}}' },
+    shutter: { photo: 'ఫోటో తీయండి', video: 'రికార్డింగ్ మొదలుపెట్టండి', stop: 'రికార్డింగ్ ఆపండి' },
     flip: 'కెమెరా తిప్పండి',
     flashOn: 'ఫ్లాష్ ఆన్ చేయండి',
     flashOff: 'ఫ్లాష్ ఆఫ్ చేయండి',
@@ -69,5 +50,6 @@ export const camera = inEveryLanguage({
     denied: 'కెమెరాకు అనుమతి లేదు.',
     galleryWorks: 'మీరు గ్యాలరీ నుంచి ఎంచుకోవచ్చు.',
     openGallery: 'గ్యాలరీ తెరవండి',
+    useSystemCamera: 'ఫోన్ కెమెరా యాప్ వాడండి',
   },
 });

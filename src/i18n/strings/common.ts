@@ -41,6 +41,7 @@ export const common = inEveryLanguage({
     today: 'Today',
     yesterday: 'Yesterday',
     dismiss: 'Dismiss',
+    save: 'Save',
   },
   hi: {
     back: 'पीछे',
@@ -82,6 +83,7 @@ export const common = inEveryLanguage({
     today: 'आज',
     yesterday: 'कल',
     dismiss: 'हटाएँ',
+    save: 'सहेजें',
   },
   te: {
     back: 'వెనుకకు',
@@ -123,5 +125,6 @@ export const common = inEveryLanguage({
     today: 'ఈరోజు',
     yesterday: 'నిన్న',
     dismiss: 'తీసివేయండి',
+    save: 'సేవ్ చేయండి',
   },
 });

@@ -9,7 +9,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { wordDate } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/routes';
 
-const UPDATED_AT = new Date(2027, 0, 7).getTime();
+const UPDATED_AT = new Date(2027, 0, 9).getTime();
 
 export default function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
   const { t } = useTranslation();

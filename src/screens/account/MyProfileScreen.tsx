@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import LanguageChoice from '../../components/account/LanguageChoice';
 import LegalLinks from '../../components/account/LegalLinks';
+import NameSheet from '../../components/account/NameSheet';
 import NotificationToggles from '../../components/account/NotificationToggles';
 import ProfileBand from '../../components/account/ProfileBand';
 import RoleChoice from '../../components/account/RoleChoice';
@@ -17,6 +18,7 @@ export default function MyProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { roles } = useProfile();
+  const [isRenaming, setIsRenaming] = useState(false);
   return (
     <ProfileBand>
       {roles.includes('reviewer') && (
@@ -47,13 +49,25 @@ export default function MyProfileScreen(): ReactElement {
       <NotificationToggles />
       <Slab gap="lg">
         <MenuRow
+          icon="person-outline"
+          label={t('profile.changeName')}
+          onPress={() => setIsRenaming(true)}
+        />
+        <MenuRow
           icon="ban-outline"
           label={t('profile.blockedUsers')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
         <SignOutRow />
+        <MenuRow
+          icon="trash-outline"
+          tone="bad"
+          label={t('profile.deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </Slab>
       <LegalLinks />
+      {isRenaming && <NameSheet onClose={() => setIsRenaming(false)} />}
     </ProfileBand>
   );
 }

@@ -22,7 +22,11 @@ export default function CameraScreen({ route, navigation }: ScreenProps<'Camera'
 
   if (granted === false || isBroken) {
     const pickInstead = (): unknown => attachments.addFromGallery(kind).then(navigation.goBack);
-    return <NoCamera isDenied={!granted} onPick={pickInstead} />;
+    const openSystemCamera = (): unknown =>
+      attachments.add(kind, pickers => pickers.captureMedia(camera.mode)).then(navigation.goBack);
+    return (
+      <NoCamera isDenied={!granted} onPick={pickInstead} onOpenSystemCamera={openSystemCamera} />
+    );
   }
 
   const keep = async (): Promise<void> => {

@@ -11,6 +11,7 @@ export const {
   useCreateProfileMutation,
   useChooseRoleMutation,
   useChangeProfileMutation,
+  useDeleteAccountMutation,
   useApplicationQuery,
   useApplyAsSellerMutation,
   usePaperLinkQuery,
@@ -29,6 +30,7 @@ export const {
         changeProfile(firebase, userId, change),
       ),
     }),
+    deleteAccount: build.mutation({ queryFn: calling('deleteAccount') }),
     application: build.query<SellerApplication | null, string>(
       watching(({ firebase }, userId: string) =>
         watchDocument<SellerApplication>(firebase, `sellerApplications/${userId}`),

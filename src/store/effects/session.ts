@@ -3,6 +3,7 @@ import type { User } from '../../../domain/user';
 import { refreshClaims } from '../../services/account';
 import { watchDocument } from '../../services/documents';
 import { keepWatching, type Stop } from '../../services/keepWatching';
+import { factsOf } from '../../services/refusals';
 import { api } from '../api/api';
 import type { RootState } from '../rootReducer';
 import { profileReceived, userChanged } from '../slices/sessionSlice';
@@ -24,12 +25,17 @@ const followUser =
       watchDocument<User>(firebase, `users/${userId}`),
       async profile => {
         latest = profile;
-        if (profile?.deletedAt) return signOut(firebase.auth);
+        // If the account was deleted on another phone, Auth signs out when this fails.
+        if (!profile) await Promise.allSettled([firebase.auth.currentUser?.reload()]);
         // Screens that need a role open only once the token carries it.
         if (profile) await Promise.allSettled([refreshClaims(firebase, profile)]);
         if (latest !== profile) return;
         dispatch(profileReceived(profile));
         if (profile) followers ??= FOLLOWERS.map(follow => dispatch(follow(userId)));
+      },
+      error => {
+        // The rules deny a user their own profile only once it is deleted.
+        if (factsOf(error).code === 'forbidden') void signOut(firebase.auth);
       },
     );
 

@@ -57,6 +57,9 @@ export async function submitListing(
 
   const ref = context.collections.listings.doc(listingId);
   const { status } = await context.db.runTransaction(async transaction => {
+    // Locks the seller, so that a racing deletion or revocation cannot miss this listing.
+    const seller = (await transaction.get(context.collections.users.doc(sellerId))).data();
+    if (!seller?.sellerVerified || seller.deletedAt) throw new Refusal('sellerNotVerified');
     const stored = (await transaction.get(ref)).data();
     if (stored && stored.sellerId !== sellerId) throw new Refusal('forbidden');
     if (await wasDeleted(context, transaction, listingId, stored)) throw new Refusal('notFound');

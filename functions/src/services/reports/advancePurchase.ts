@@ -16,6 +16,9 @@ import {
 async function advanceOrder(context: Context, purchase: StoredPurchase): Promise<void> {
   if (context.ports.now() - purchase.paidAt.toMillis() >= ORDER_TIMEOUT)
     return failPurchase(context, purchase.id, 'timedOut');
+  // A payment can be recorded while its account is being deleted.
+  if (!(await context.collections.users.doc(purchase.userId).get()).exists)
+    return failPurchase(context, purchase.id, 'accountDeleted');
   const findings = purchase.listingId && (await readCurrentFindings(context, purchase.listingId));
   if (findings) await fulfilPurchase(context, purchase, findings);
 }
