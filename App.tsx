@@ -19,7 +19,7 @@ export default function App({ services }: { services: Services }): ReactElement 
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <CrashBoundary>
+              <CrashBoundary onError={services.reportError}>
                 <Shell>
                   <RootStack />
                 </Shell>

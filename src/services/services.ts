@@ -20,4 +20,6 @@ export interface Services {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
   };
+  /** Sends a caught error to crash reporting. Absent when crash reporting is off. */
+  reportError?: (error: unknown) => void;
 }

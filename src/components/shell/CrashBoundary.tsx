@@ -20,15 +20,24 @@ function Crashed({ onRestart }: { onRestart: () => void }): ReactElement {
   );
 }
 
+interface Props {
+  children: ReactNode;
+  onError?: (error: unknown) => void;
+}
+
 interface State {
   crashed: boolean;
 }
 
-export default class CrashBoundary extends Component<{ children: ReactNode }, State> {
+export default class CrashBoundary extends Component<Props, State> {
   state: State = { crashed: false };
 
   static getDerivedStateFromError(): State {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError?.(error);
   }
 
   render(): ReactNode {
