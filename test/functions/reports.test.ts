@@ -155,8 +155,8 @@ describe('refunds', () => {
   });
 });
 
-// Commit 0 and 3 count calls; 1 records the payment, 2 opens the order, 4 stores the findings, 5 the report.
-test.each([0, 1, 2, 3, 4, 5])(
+// Commits 0 and 4 count calls. The others store the payment, purchase, order, findings and report.
+test.each([0, 1, 2, 3, 4, 5, 6])(
   'a failure of commit %i ends in exactly one report or one refund',
   async failingIndex => {
     const [{ input }, buyer, reviewer] = [
@@ -175,7 +175,7 @@ test.each([0, 1, 2, 3, 4, 5])(
     await advanceOpenPurchases(backend);
     clock.advance(7 * DAY);
     await advanceOpenPurchases(backend);
-    const expectedState = [3, 4].includes(failingIndex) ? 'refunded' : 'ready';
+    const expectedState = [4, 5].includes(failingIndex) ? 'refunded' : 'ready';
     expect(await readAll('purchases', { userId: buyer.id })).toMatchObject([
       { state: expectedState },
     ]);

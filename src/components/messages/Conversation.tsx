@@ -36,7 +36,8 @@ export default function Conversation({ thread, isBlocked }: Props): ReactElement
   const counterpart = getCounterpart(thread, useProfile().id);
   const { listing } = useListing(thread.listingId);
   const { history, messages, sendMessage } = useConversation(thread);
-  const isGone = listing !== undefined && listing?.status !== 'live';
+  const isGone =
+    thread.names.seller === null || (listing !== undefined && listing?.status !== 'live');
   const price = listing ? wordPrice(listing, lang) : undefined;
   const isNew = history.rows && messages.length === 0;
 

@@ -46,7 +46,7 @@ export const legal = inEveryLanguage({
       },
       stored: {
         title: 'Where it goes',
-        text: 'It is encrypted in transit and stored with Google Firebase and our file storage provider. Our SMS provider gets your number to deliver the code, and our notification provider gets the text of each notification. Your app store takes payments. Sentry gets crash reports, without your number or messages.',
+        text: 'It is encrypted in transit and stored with Google Firebase and our file storage provider. Our SMS provider gets your number to deliver the code, and our notification provider gets the text of each notification. Your app store takes payments. Sentry gets crash reports, with an installation id and without your number or messages.',
       },
       rights: {
         title: 'Your rights',
@@ -123,7 +123,7 @@ export const legal = inEveryLanguage({
       },
       stored: {
         title: 'यह कहाँ जाता है',
-        text: 'डेटा भेजते समय एन्क्रिप्ट होता है और Google Firebase व हमारे फ़ाइल स्टोरेज प्रदाता के पास रहता है। SMS प्रदाता को कोड भेजने के लिए नंबर और सूचना प्रदाता को हर सूचना का पाठ मिलता है। भुगतान ऐप स्टोर लेता है। Sentry को क्रैश रिपोर्ट जाती हैं, आपके नंबर या संदेशों के बिना।',
+        text: 'डेटा भेजते समय एन्क्रिप्ट होता है और Google Firebase व हमारे फ़ाइल स्टोरेज प्रदाता के पास रहता है। SMS प्रदाता को कोड भेजने के लिए नंबर और सूचना प्रदाता को हर सूचना का पाठ मिलता है। भुगतान ऐप स्टोर लेता है। Sentry को इंस्टॉलेशन आईडी के साथ क्रैश रिपोर्ट जाती हैं, आपके नंबर या संदेशों के बिना।',
       },
       rights: {
         title: 'आपके अधिकार',
@@ -197,7 +197,7 @@ export const legal = inEveryLanguage({
       },
       stored: {
         title: 'ఎక్కడికి వెళ్తుంది',
-        text: 'డేటా ప్రయాణంలో ఎన్‌క్రిప్ట్ అవుతుంది, Google Firebase, మా ఫైల్ స్టోరేజ్ సంస్థ వద్ద ఉంటుంది. కోడ్ పంపడానికి SMS సంస్థకు మీ నంబర్, నోటిఫికేషన్ సంస్థకు నోటిఫికేషన్ పాఠం వెళ్తాయి. చెల్లింపులు యాప్ స్టోర్ తీసుకుంటుంది. మీ నంబర్, సందేశాలు లేకుండా క్రాష్ రిపోర్టులు Sentryకి వెళ్తాయి.',
+        text: 'డేటా ప్రయాణంలో ఎన్‌క్రిప్ట్ అవుతుంది, Google Firebase, మా ఫైల్ స్టోరేజ్ సంస్థ వద్ద ఉంటుంది. కోడ్ పంపడానికి SMS సంస్థకు మీ నంబర్, నోటిఫికేషన్ సంస్థకు నోటిఫికేషన్ పాఠం వెళ్తాయి. చెల్లింపులు యాప్ స్టోర్ తీసుకుంటుంది. మీ నంబర్, సందేశాలు లేకుండా, ఇన్‌స్టాలేషన్ ఐడీతో క్రాష్ రిపోర్టులు Sentryకి వెళ్తాయి.',
       },
       rights: {
         title: 'మీ హక్కులు',
