@@ -1,14 +1,24 @@
 import type { Millis } from './time';
 
-export type AuditAction =
-  | 'listingApproved'
-  | 'listingRejected'
-  | 'sellerVerified'
-  | 'sellerRefused'
-  | 'findingsRecorded'
-  | 'orderDeclined'
-  | 'reviewerGranted'
-  | 'reviewerRevoked';
+export const LISTING_ACTIONS = [
+  'listingApproved',
+  'listingRejected',
+  'listingTakenDown',
+  'findingsRecorded',
+  'orderDeclined',
+] as const;
+
+export const AUDIT_ACTIONS = [
+  ...LISTING_ACTIONS,
+  'sellerVerified',
+  'sellerRefused',
+  'sellerRevoked',
+  'flagDismissed',
+  'reviewerGranted',
+  'reviewerRevoked',
+] as const;
+
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
 /** The actor of whatever is done from the command line. */
 export const OPERATOR = 'operator';

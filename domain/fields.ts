@@ -40,6 +40,7 @@ export type Problem =
   | 'paperCount'
   | 'fileRepeated'
   | 'reasonNeeded'
+  | 'waterReasonNeeded'
   | 'launchNeedsRera';
 
 /** Lets the compiler check a code where yup expects any string. */

@@ -5,6 +5,7 @@ import { isOneOf } from './lists';
 import type { Millis } from './time';
 
 export const FLAG_REASONS = {
+  listing: ['sold', 'wrongPrice', 'notOwner', 'fraud'],
   thread: ['fraud', 'abuse', 'spam'],
   answer: ['misunderstood', 'inaccurate', 'offensive'],
 } as const;
@@ -27,15 +28,16 @@ export type FlagInput = InferType<typeof flagSchema>;
 
 export interface FlagEvidence {
   accusedId: string | null;
+  /** Set if the accused is that listing's seller. */
   listingId: string | null;
   /** A copy, oldest first, because reviewers cannot read the conversation itself. */
   excerpt: { isFromReporter: boolean; text: string }[];
 }
 
-/** `flags/{id}`: a user's report to the reviewers. */
+/** `flags/{id}`: a user's report to the reviewers, until one of them resolves it. */
 export interface Flag<Time = Millis> extends FlagInput, FlagEvidence {
   id: string;
   reporterId: string;
-  status: 'pending';
+
   submittedAt: Time;
 }

@@ -2,6 +2,7 @@ import { number, object } from 'yup';
 import { choiceField, idField } from '../fields';
 import { WITHDRAW_REASONS } from '../listing/lifecycle';
 import { reviewSchema } from '../listing/review';
+import type { ReviewContext } from '../listing/reviewContext';
 import { submissionSchema } from '../listing/submission';
 import { defineCall, returns } from './defineCall';
 
@@ -35,6 +36,18 @@ export const listingCalls = {
     access: 'member',
     input: object({ listingId: idField() }),
     result: returns(),
+    perHour: 1200,
+  }),
+  confirmAvailability: defineCall({
+    access: 'member',
+    input: object({ listingId: idField() }),
+    result: returns(),
+    perHour: 600,
+  }),
+  getReviewContext: defineCall({
+    access: 'reviewer',
+    input: object({ listingId: idField() }),
+    result: returns<ReviewContext>(),
     perHour: 1200,
   }),
   decideListing: defineCall({

@@ -1,6 +1,7 @@
 import { object } from 'yup';
-import { idField } from '../fields';
+import { choiceField, idField, problem, textField } from '../fields';
 import { flagSchema } from '../flags';
+import { MAX_REASON_LENGTH } from '../listing/review';
 import { defineCall, returns } from './defineCall';
 
 export const messageCalls = {
@@ -16,6 +17,18 @@ export const messageCalls = {
     input: object({ threadId: idField() }),
     result: returns(),
     perHour: 2400,
+  }),
+  resolveFlag: defineCall({
+    access: 'reviewer',
+    input: object({
+      flagId: idField(),
+      action: choiceField(['dismiss', 'takeDown', 'revokeSeller'] as const),
+      reason: textField(MAX_REASON_LENGTH).when('action', ([action], schema) =>
+        action === 'dismiss' ? schema : schema.required(problem('reasonNeeded')),
+      ),
+    }),
+    result: returns(),
+    perHour: 600,
   }),
   submitFlag: defineCall({ access: 'member', input: flagSchema, result: returns(), perHour: 20 }),
 };

@@ -1,3 +1,4 @@
+import { DAY } from '../time';
 import { DETAIL_FIELDS, type DetailField } from './details';
 import type { Submission } from './submission';
 
@@ -80,3 +81,7 @@ export function checkedChanges(before: Submission, after: Submission): CheckedPa
   if (mediaKeys(after).some(key => !reviewedMedia.has(key))) changes.push('media');
   return changes;
 }
+
+/** Both count from a listing's `confirmedAt`. */
+export const CONFIRMATION_INTERVAL = 30 * DAY;
+export const LISTING_EXPIRY = 45 * DAY;

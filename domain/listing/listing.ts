@@ -4,6 +4,7 @@ import { pricePerSqft } from '../money';
 import { keysOfListing, type SearchKeys } from '../search/searchKeys';
 import type { Millis } from '../time';
 import type { SellerKind } from '../user';
+import type { WaterScreening } from '../water/screening';
 import type { DetailField, ListingDetails } from './details';
 import type { ListingStatus, WithdrawReason } from './lifecycle';
 import type { Checks, Rejection } from './review';
@@ -72,6 +73,8 @@ export type DraftDetails = { [Field in DetailField]: ListingDetails[Field] | nul
 /** `listings/{id}` until it is first submitted. The seller's app writes it. */
 export interface DraftListing<Time = Millis> extends ListingIdentity<Time>, DraftDetails {
   status: 'draft';
+  /** Set by the server while a deleted draft waits to be purged. */
+  deletedAt?: Time;
 }
 
 /** `listings/{id}` from its first submission on. Only the server writes it. */
@@ -88,7 +91,12 @@ export interface Listing<Time = Millis>
   rejection: Rejection | null;
   /** `rejection` in English. The app words `rejection` itself, in the reader's language. */
   rejectReason: string | null;
-  withdrawReason: WithdrawReason | null;
+  withdrawReason: WithdrawReason | 'expired' | 'sellerRevoked' | null;
+  /** Null if the pin was not screened. */
+  water: WaterScreening | null;
+  /** When the seller last submitted the listing or said that it is available. */
+  confirmedAt: Time;
+  isConfirmationDue: boolean;
   /** The listing's half of an account token, by which a receipt finds it. */
   billingKey: string;
   viewCount: number;

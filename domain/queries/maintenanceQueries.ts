@@ -1,3 +1,4 @@
+import type { Millis } from '../time';
 import type { Condition, QuerySpec } from './querySpec';
 
 const IS_DELETED: Condition = ['deletedAt', '>', new Date(0)];
@@ -13,4 +14,12 @@ export const buildBlocksOfUserQuery = (blockedId: string): QuerySpec => ({
   from: 'blocks',
   acrossParents: true,
   where: [['blockedId', '==', blockedId]],
+});
+
+export const buildUnconfirmedListingsQuery = (confirmedBy: Millis): QuerySpec => ({
+  from: 'listings',
+  where: [
+    ['status', '==', 'live'],
+    ['confirmedAt', '<=', new Date(confirmedBy)],
+  ],
 });

@@ -20,6 +20,9 @@ const TEXTS = inEveryLanguage({
     reportFailed: 'We could not prepare your title report',
     reportFailedBody: 'Open Pakka to see how you get your money back.',
     reopened: 'Your listing is being checked again',
+    confirmationDue: 'Is your property still available?',
+    expired: 'Your listing has expired. You can relist it.',
+    revoked: 'Your seller verification was withdrawn',
   },
   hi: {
     enquiry: 'नई पूछताछ',
@@ -32,6 +35,9 @@ const TEXTS = inEveryLanguage({
     reportFailed: 'आपकी टाइटल रिपोर्ट नहीं बन सकी',
     reportFailedBody: 'पैसा वापस कैसे मिलेगा, यह Pakka में देखें।',
     reopened: 'आपकी लिस्टिंग की दोबारा जाँच हो रही है',
+    confirmationDue: 'क्या आपकी संपत्ति अभी उपलब्ध है?',
+    expired: 'आपकी लिस्टिंग की अवधि पूरी हुई। इसे फिर लिस्ट कर सकते हैं।',
+    revoked: 'आपका विक्रेता सत्यापन वापस ले लिया गया',
   },
   te: {
     enquiry: 'కొత్త ఎంక్వైరీ',
@@ -44,6 +50,9 @@ const TEXTS = inEveryLanguage({
     reportFailed: 'మీ టైటిల్ రిపోర్ట్ తయారు చేయలేకపోయాం',
     reportFailedBody: 'డబ్బు ఎలా తిరిగి వస్తుందో Pakkaలో చూడండి.',
     reopened: 'మీ లిస్టింగ్‌ను మళ్లీ తనిఖీ చేస్తున్నాం',
+    confirmationDue: 'మీ ఆస్తి ఇంకా అందుబాటులో ఉందా?',
+    expired: 'మీ లిస్టింగ్ గడువు ముగిసింది. మళ్లీ లిస్ట్ చేయవచ్చు.',
+    revoked: 'మీ విక్రేత ధృవీకరణ రద్దయింది',
   },
 });
 
@@ -96,10 +105,13 @@ export function createVerificationNotification(refuseReason: string | null): Not
   };
 }
 
-export const createReopenedNotification = (listing: ListingSummary): Notification => ({
+export const createDashboardNotification = (
+  event: 'reopened' | 'confirmationDue' | 'expired',
+  listing: ListingSummary,
+): Notification => ({
   topic: 'reviews',
   url: formatLink('dashboard'),
-  format: lang => ({ title: TEXTS[lang].reopened, body: wordSummary(listing, lang) }),
+  format: lang => ({ title: TEXTS[lang][event], body: wordSummary(listing, lang) }),
 });
 
 export const createReportReadyNotification = (listing: ListingSummary): Notification => ({
@@ -113,3 +125,9 @@ export const REPORT_FAILED_NOTIFICATION: Notification = {
   url: formatLink('reports'),
   format: lang => ({ title: TEXTS[lang].reportFailed, body: TEXTS[lang].reportFailedBody }),
 };
+
+export const createRevocationNotification = (reason: string): Notification => ({
+  topic: 'reviews',
+  url: formatLink('verification'),
+  format: lang => ({ title: TEXTS[lang].revoked, body: reason }),
+});

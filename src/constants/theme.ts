@@ -26,6 +26,8 @@ const colors = {
   amberTint: '#FFF7E6',
   blue: '#1C56CF',
   blueTint: '#EEF4FF',
+  water: '#8EC5F0',
+  waterBuffer: '#FBDDA4',
 
   night: '#14191D',
   nightRaised: '#2B3038',

@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../domain/listing/listing';
 import { failedChecks, reviewSchema, type Checks, type Review } from '../../domain/listing/review';
-import { useDecideListingMutation } from '../store/api/reviewApi';
+import type { PreviousReview } from '../../domain/listing/reviewContext';
+import { useProfile } from '../contexts/ProfileContext';
+import { useDecideListingMutation, useLazyNextPendingListingQuery } from '../store/api/reviewApi';
 import { useSchemaForm } from './useSchemaForm';
 import { useToast } from './useToast';
 
@@ -19,11 +21,23 @@ export interface ListingReview {
   error: unknown;
 }
 
-export function useListingReview({ id: listingId, revision }: Listing): ListingReview {
+export function useListingReview(
+  { id: listingId, revision, submittedAt }: Listing,
+  previous: PreviousReview | null,
+): ListingReview {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const initial: Values = { checks: {}, note: '', verdict: 'approve' };
+  const reviewerId = useProfile().id;
+  const [findNextListing] = useLazyNextPendingListingQuery();
+  // A reason that cleared one pin says nothing about another.
+  const note = previous?.changedParts.includes('pin') ? '' : (previous?.note ?? '');
+  const initial: Values = {
+    checks: previous?.checks ?? {},
+    note,
+    stockReasons: [],
+    verdict: 'approve',
+  };
   const form = useSchemaForm(reviewSchema, initial);
   const [decideListing, { isLoading, error }] = useDecideListingMutation();
 
@@ -31,12 +45,21 @@ export function useListingReview({ id: listingId, revision }: Listing): ListingR
     const { data } = await decideListing({ ...review, listingId, revision });
     if (!data) return;
     toast.success(t(`review.outcomes.${data.status}`));
-    navigation.goBack();
+    const { data: next } = await findNextListing({
+      after: { at: submittedAt, id: listingId },
+      reviewerId,
+    });
+    if (next)
+      navigation.dispatch(
+        StackActions.replace('ReviewListing', { listingId: next.id, sellerId: next.sellerId }),
+      );
+    else navigation.goBack();
   };
 
   return {
     form,
-    hasFailedCheck: failedChecks(form.watch('checks')).length > 0,
+    hasFailedCheck:
+      failedChecks(form.watch('checks')).length > 0 || !!form.watch('stockReasons')?.length,
     decide(verdict) {
       form.setValue('verdict', verdict);
       void form.handleSubmit(send, () => toast.warning(t('review.checksNeeded')))();

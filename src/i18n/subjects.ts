@@ -20,6 +20,7 @@ import { search } from './strings/search';
 import { shortlist } from './strings/shortlist';
 import { signIn } from './strings/signIn';
 import { verification } from './strings/verification';
+import { water } from './strings/water';
 
 /** A string's key starts with its subject: `t('signIn.sendCode')`. */
 export const SUBJECTS = {
@@ -43,6 +44,7 @@ export const SUBJECTS = {
   shortlist,
   signIn,
   verification,
+  water,
   reportWords,
   words,
 };

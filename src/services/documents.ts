@@ -2,6 +2,7 @@ import {
   collection,
   collectionGroup,
   doc,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -55,6 +56,13 @@ export async function readDocument<Entity>(
 export async function readQuery<Entity>(firebase: Firebase, spec: QuerySpec): Promise<Entity[]> {
   const { docs } = await withDeadline(getDocsFromServer(toQuery(firebase, spec)));
   return docs.map(entityOf<Entity>);
+}
+
+/** Ignores `spec.limit`. Firestore bills one read for each 1,000 rows counted. */
+export async function countMatches(firebase: Firebase, spec: QuerySpec): Promise<number> {
+  return (
+    await withDeadline(getCountFromServer(toQuery(firebase, { ...spec, limit: undefined })))
+  ).data().count;
 }
 
 /** The page after the document `afterId`. Its snapshot is the cursor, since `Millis` drops microseconds. */

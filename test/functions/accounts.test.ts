@@ -20,6 +20,7 @@ describe('createProfile', () => {
     clock.advance(1000);
     await call('createProfile', { ...PROFILE, name: 'Other' }, user);
     expect(await read(`users/${user.id}`)).toEqual({
+      mutedTopics: [],
       ...user,
       name: 'మీరా',
       roles: ['seeker', 'seller'],

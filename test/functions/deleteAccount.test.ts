@@ -84,7 +84,7 @@ test('an interrupted deletion of 500 listings and 10,000 messages finishes by it
   const listing = await readListing();
   const messages = collections.getMessages(threadId);
   await writeInBatches(backend, [...Array(500).keys()], (batch, index) =>
-    batch.set(collections.listings.doc(`bulk-${index}`), listing),
+    batch.set(collections.listings.doc(`bulk-${index}`), { ...listing, id: `bulk-${index}` }),
   );
   await writeInBatches(backend, [...Array(10_000).keys()], (batch, index) =>
     batch.set(messages.doc(`bulk-${index}`), {

@@ -1,4 +1,5 @@
 import { HOUR } from '../../domain/time';
+import { getBillingKey } from '../../functions/src/helpers/accountToken';
 import { refusalOf, testBackend } from '../support/backend';
 import { listingSteps } from '../support/backendListings';
 
@@ -22,6 +23,10 @@ describe('submitting', () => {
   test('makes a pending listing under the verified name, with nothing private in it', async () => {
     const { seller, input, stored } = await pendingListing();
     expect(await stored()).toEqual({
+      billingKey: getBillingKey(input.listingId),
+      confirmedAt: backend.timestamp(),
+      isConfirmationDue: false,
+      water: null,
       ...input.details,
       id: input.listingId,
       sellerId: seller.id,

@@ -18,6 +18,10 @@ for (const collection of [
   'viewMarkers',
   'retiredListings',
   'payments',
+  'fingerprints',
+  'lastReviews',
+  'waterLayers',
+  'waterChunks',
   'anythingElse',
 ]) {
   describeAccess(collection, record(collection, {}));

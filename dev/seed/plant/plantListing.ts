@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { JPEG } from '../../../domain/files';
 import type { ListingDetails } from '../../../domain/listing/details';
 import type { Submission } from '../../../domain/listing/submission';
+import { isWaterFlagged } from '../../../domain/water/screening';
 import { timestampNow } from '../../../functions/src/helpers/context';
 import { decideListing } from '../../../functions/src/services/listings/decideListing';
 import { submitListing } from '../../../functions/src/services/listings/submitListing';
 import { withdrawListing } from '../../../functions/src/services/listings/withdrawListing';
+import { screenPin } from '../../../functions/src/services/water/waterLayers';
 import { SAMPLE_ACCOUNTS } from '../accounts';
 import { inventDetailsLike } from '../catalogue/details';
 import { createGallery } from '../catalogue/gallery';
@@ -46,7 +48,9 @@ export async function carryOut(plan: ListingPlan, submission: Submission): Promi
   if (status === 'pending') return;
 
   const isRejected = status === 'rejected';
-  const { note = isRejected ? 'The deed cannot be read.' : '', ...found } = review;
+  const isFlagged = isWaterFlagged(await screenPin(context, details.pin));
+  const approvalNote = isFlagged ? 'The survey number is outside the notified buffer.' : '';
+  const { note = isRejected ? 'The deed cannot be read.' : approvalNote, ...found } = review;
   // A decision records only its reviewer's id, so a test need not plant one.
   const reviewer = { ...seller, ...SAMPLE_ACCOUNTS.reviewer };
   await decideListing(context, reviewer, {

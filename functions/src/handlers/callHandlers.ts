@@ -6,7 +6,9 @@ import { askAdvisor, clearAdvisorHistory } from '../services/advisor/askAdvisor'
 import { transcribeVoice } from '../services/advisor/transcribeVoice';
 import { linkToPaper } from '../services/attachments';
 import { deleteAccount } from '../services/deletion/deleteAccount';
+import { resolveFlag } from '../services/flags/resolveFlag';
 import { submitFlag } from '../services/flags/submitFlag';
+import { confirmAvailability } from '../services/listings/availability';
 import { countView } from '../services/listings/countView';
 import { decideListing } from '../services/listings/decideListing';
 import { deleteListing } from '../services/listings/deleteListing';
@@ -16,6 +18,7 @@ import { markThreadRead } from '../services/messaging/markThreadRead';
 import { openThread } from '../services/messaging/openThread';
 import { declineOrder, recordFindings } from '../services/reports/reportDesk';
 import { getReportOffer, submitReceipt } from '../services/reports/submitReceipt';
+import { getReviewContext } from '../services/review/getReviewContext';
 import { applyAsSeller, decideSeller } from '../services/sellers';
 import { requestCode, verifyCode } from '../services/signIn';
 import type { Callers } from './admit';
@@ -47,6 +50,9 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   openThread,
   markThreadRead,
   submitFlag,
+  resolveFlag,
+  confirmAvailability,
+  getReviewContext,
   askAdvisor,
   clearAdvisorHistory,
   transcribeVoice,

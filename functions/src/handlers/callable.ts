@@ -22,6 +22,9 @@ const OPTIONS: Partial<Record<CallName, CallableOptions>> = {
   requestCode: { secrets: [SIGN_IN_CODE_KEY] },
   verifyCode: { secrets: [SIGN_IN_CODE_KEY] },
   deleteAccount: { timeoutSeconds: 540 },
+  // These two hold the water layer in memory, and the next two render PDFs.
+  submitListing: { memory: '512MiB' },
+  relistListing: { memory: '512MiB' },
   submitReceipt: { memory: '512MiB' },
   recordFindings: { memory: '512MiB' },
   // docs/voice.md gives the basis of these estimates.

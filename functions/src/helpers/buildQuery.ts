@@ -22,3 +22,7 @@ export async function readRows<Data>(query: Query<Data>): Promise<Data[]> {
 export async function readEntities<Entity>(context: Context, spec: QuerySpec): Promise<Entity[]> {
   return convertTimestamps(await readRows(buildQuery(context, spec))) as Entity[];
 }
+
+export async function countRows(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}

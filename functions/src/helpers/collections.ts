@@ -8,7 +8,8 @@ import type { AdvisorTurn } from '../../../domain/advisor/turn';
 import type { AuditEntry } from '../../../domain/audit';
 import type { Flag } from '../../../domain/flags';
 import type { Media, Paper, SellerListing, StoredOwnership } from '../../../domain/listing/listing';
-import type { Verification } from '../../../domain/listing/review';
+import type { Review, Verification } from '../../../domain/listing/review';
+import type { Submission } from '../../../domain/listing/submission';
 import type { Block } from '../../../domain/messaging/block';
 import type { Message } from '../../../domain/messaging/message';
 import type { Thread } from '../../../domain/messaging/thread';
@@ -17,6 +18,7 @@ import type { Millis } from '../../../domain/time';
 import type { TitleFindings } from '../../../domain/titleReport/findings';
 import type { ReportFile, ReportOrder, ReportPurchase } from '../../../domain/titleReport/purchase';
 import type { User } from '../../../domain/user';
+import type { WaterScreening } from '../../../domain/water/screening';
 import type { StoredFile, StorePayment } from '../ports';
 
 /** `signInCodes/{keyed hash of the number}` */
@@ -56,6 +58,28 @@ export interface Payment extends Pick<StorePayment, 'storeTxnId' | 'price'> {
   refundedAt: Timestamp | null;
 }
 
+/** `waterLayers/current` */
+export interface WaterLayerInfo extends Pick<WaterScreening, 'source' | 'sourceDate'> {
+  layerId: string;
+  chunkCount: number;
+}
+
+/** `waterChunks/{layerId}_{index}`: a slice of the layer's GeoJSON. */
+export interface WaterChunk {
+  bytes: Buffer;
+}
+
+/** `fingerprints/{listingId}`: hashes by which a duplicate of the listing is found. */
+export interface Fingerprint {
+  propertyHashes: string[];
+  photoHashes: string[];
+}
+
+/** `lastReviews/{listingId}`: the submission that was last decided, and how. */
+export interface LastReview extends Pick<Review, 'checks' | 'note'> {
+  submission: Submission;
+}
+
 export interface Collections {
   users: CollectionReference<User<Timestamp>>;
   sellerApplications: CollectionReference<SellerApplication<Timestamp>>;
@@ -75,6 +99,10 @@ export interface Collections {
   getMessages(threadId: string): CollectionReference<Message<Timestamp>>;
   getBlocks(userId: string): CollectionReference<Block>;
   flags: CollectionReference<Flag<Timestamp>>;
+  waterLayers: CollectionReference<WaterLayerInfo>;
+  waterChunks: CollectionReference<WaterChunk>;
+  fingerprints: CollectionReference<Fingerprint>;
+  lastReviews: CollectionReference<LastReview>;
   payments: CollectionReference<Payment>;
   purchases: CollectionReference<ReportPurchase<Timestamp>>;
   getReportFile(purchaseId: string): DocumentReference<ReportFile>;
@@ -103,6 +131,10 @@ export function collectionsOf(db: Firestore): Collections {
     getMessages: threadId => at(`threads/${threadId}/messages`),
     getBlocks: userId => at(`users/${userId}/blocks`),
     flags: at('flags'),
+    waterLayers: at('waterLayers'),
+    waterChunks: at('waterChunks'),
+    fingerprints: at('fingerprints'),
+    lastReviews: at('lastReviews'),
     payments: at('payments'),
     purchases: at('purchases'),
     getReportFile: purchaseId => at<ReportFile>(`purchases/${purchaseId}/files`).doc('pdf'),

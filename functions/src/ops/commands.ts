@@ -1,12 +1,14 @@
 import type { Context } from '../helpers/context';
 import { runAllTasks } from '../services/scheduledTasks';
+import type { CommandOptions } from './commandOptions';
+import { importWater } from './importWater';
 import { changeReviewer } from './reviewers';
 
 export interface Command {
   /** What follows the command's name. */
   usage: string;
   /** Resolves to the line to print, or rejects with one. */
-  run(context: Context, args: string[]): Promise<string>;
+  run(context: Context, args: string[], options: CommandOptions): Promise<string>;
 }
 
 export const COMMANDS = new Map<string, Command>([
@@ -18,6 +20,7 @@ export const COMMANDS = new Map<string, Command>([
     'revoke-reviewer',
     { usage: 'PHONE', run: (context, args) => changeReviewer(context, args, false) },
   ],
+  ['import-water', { usage: 'FILE [--source TEXT] [--date YYYY-MM-DD]', run: importWater }],
   [
     'run-tasks',
     {

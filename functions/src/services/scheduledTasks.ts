@@ -2,6 +2,7 @@ import type { Context } from '../helpers/context';
 import { processEach } from '../helpers/processEach';
 import { removeDroppedFiles } from './attachments';
 import { resumeDeletions } from './deletion/deleteAccount';
+import { processUnconfirmedListings } from './listings/availability';
 import { purgeDeletedListings } from './listings/deleteListing';
 import { advanceOpenPurchases } from './reports/advancePurchase';
 
@@ -10,7 +11,7 @@ type Task = (context: Context) => Promise<void>;
 /** Every task is idempotent, and a run that times out is continued by the next. */
 export const SCHEDULED_TASKS = {
   frequent: [resumeDeletions, advanceOpenPurchases, removeDroppedFiles],
-  daily: [purgeDeletedListings],
+  daily: [purgeDeletedListings, processUnconfirmedListings],
 } satisfies Record<string, Task[]>;
 
 export const runTasks = (context: Context, tasks: Task[]): Promise<void> =>

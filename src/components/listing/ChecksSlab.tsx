@@ -8,6 +8,7 @@ import Slab from '../kit/Slab';
 import Words from '../kit/Words';
 import ReportRow from '../report/ReportRow';
 import CheckBadge, { reraBadge, type Badge } from './CheckBadge';
+import WaterFinding from './WaterFinding';
 
 export default function ChecksSlab({ listing }: { listing: Listing }): ReactElement | null {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export default function ChecksSlab({ listing }: { listing: Listing }): ReactElem
           </Words>
         </Column>
       ))}
+      <WaterFinding water={listing.water} />
       <ReportRow listingId={listing.id} />{' '}
     </Slab>
   );

@@ -15,6 +15,7 @@ import Row from '../kit/Row';
 import Tappable from '../kit/Tappable';
 import Words from '../kit/Words';
 import CheckBadge, { reraBadge } from './CheckBadge';
+import ConfirmedAgo from './ConfirmedAgo';
 import Cover from './Cover';
 import Heart from './Heart';
 import PriceLine from './PriceLine';
@@ -54,6 +55,7 @@ function ListingCard({ listing }: { listing: Listing }): ReactElement {
             <Words type="small" color="muted">
               {place.filter(Boolean).join(' · ')}
             </Words>
+            <ConfirmedAgo listing={listing} />
           </Column>
           {listing.checks && (
             <Row wrap>

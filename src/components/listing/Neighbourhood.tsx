@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import Svg, { Circle, G, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Text } from 'react-native-svg';
 import { offsetKm, type Point } from '../../../domain/geo';
 import { localityLabel, nearestLocalities } from '../../../domain/localities/localities';
 import { wordKm } from '../../../domain/wording/figures';
@@ -7,13 +7,13 @@ import { theme } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { MapViewProps } from '../../services/device';
 import PinMark from './PinMark';
+import ScaleBar, { MAP_LABEL } from './ScaleBar';
 
 const UNITS_PER_KM = 32;
 const REACH = { x: 115, y: 66 };
 const LABEL_ROOM = { x: 96, y: 26 };
 const MAX_CENTERED_X = 90;
 const EDGE_LABEL_OFFSET = 30;
-const LETTERING = { fontSize: 11, fontFamily: 'sans-serif', fill: theme.colors.muted };
 
 interface Place {
   name: string;
@@ -59,16 +59,13 @@ export default function Neighbourhood({ point, approximate }: MapViewProps): Rea
       {places.map(({ name, x, y }) => (
         <G key={name} transform={`translate(${x} ${y})`}>
           <Circle r={2.5} fill={theme.colors.outline} />
-          <Text y={15} {...getLabelAnchor(x)} {...LETTERING}>
+          <Text y={15} {...getLabelAnchor(x)} {...MAP_LABEL}>
             {localityLabel(name, lang)}
           </Text>
         </G>
       ))}
       <PinMark />
-      <Path d={`M-150 -80v4h${UNITS_PER_KM}v-4`} stroke={theme.colors.muted} fill="none" />
-      <Text x={-112} y={-74} {...LETTERING}>
-        {wordKm(1, lang)}
-      </Text>
+      <ScaleBar length={UNITS_PER_KM} label={wordKm(1, lang)} />
     </Svg>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   OWNERSHIP_STATUSES,
   RERA_STATUSES,
+  STOCK_REASONS,
   WATER_BODY_STATUSES,
 } from '../../../domain/listing/review';
 import type { ListingReview } from '../../hooks/useListingReview';
@@ -17,7 +18,13 @@ const CHECKS = [
   { check: 'ownership', results: OWNERSHIP_STATUSES },
 ] as const;
 
-export default function ChecksForm({ review }: { review: ListingReview }): ReactElement {
+export default function ChecksForm({
+  review,
+  isFlagged,
+}: {
+  review: ListingReview;
+  isFlagged: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { control } = review.form;
   return (
@@ -33,13 +40,20 @@ export default function ChecksForm({ review }: { review: ListingReview }): React
           labelOf={result => t(`review.results.${result}`)}
         />
       ))}
+      <FormChoices
+        control={control}
+        name="stockReasons"
+        label={t('review.stockReasonsLabel')}
+        values={STOCK_REASONS}
+        labelOf={reason => t(`review.stockReasons.${reason}`)}
+      />
       {review.hasFailedCheck && <Notice tone="caution" text={t('review.willReject')} />}
       <FormText
         multiline
         control={control}
         name="note"
-        label={t('review.reason')}
-        hint={t('review.reasonHint')}
+        label={t(isFlagged ? 'flags.reason' : 'review.reason')}
+        hint={t(isFlagged ? 'review.waterReasonHint' : 'review.reasonHint')}
       />
     </Slab>
   );

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../../domain/listing/listing';
+import type { ReviewContext } from '../../../domain/listing/reviewContext';
+import { isWaterFlagged } from '../../../domain/water/screening';
 import { useListingReview } from '../../hooks/useListingReview';
 import type { Dossier } from '../../services/listings';
 import ActionButton from '../kit/ActionButton';
@@ -8,16 +10,24 @@ import Page from '../kit/Page';
 import RefusalNotice from '../kit/RefusalNotice';
 import Row from '../kit/Row';
 import Scroller from '../kit/Scroller';
+import Slab from '../kit/Slab';
 import DetailsSlab from '../listing/DetailsSlab';
 import Gallery from '../listing/Gallery';
 import Headline from '../listing/Headline';
+import WaterFinding from '../listing/WaterFinding';
+import ChangesSlab from './ChangesSlab';
 import ChecksForm from './ChecksForm';
 import ClaimsSlab from './ClaimsSlab';
+import SignalsSlab from './SignalsSlab';
 
-export default function ListingCase(dossier: Dossier & { listing: Listing }): ReactElement {
+export default function ListingCase({
+  signals,
+  previous,
+  ...dossier
+}: Dossier & ReviewContext & { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const { listing } = dossier;
-  const review = useListingReview(listing);
+  const review = useListingReview(listing, previous);
 
   const footer = (
     <>
@@ -45,11 +55,18 @@ export default function ListingCase(dossier: Dossier & { listing: Listing }): Re
   return (
     <Page title={t('review.listingTitle')} footer={footer}>
       <Scroller>
+        {previous && (
+          <ChangesSlab previous={previous} details={listing} ownership={dossier.ownership} />
+        )}
+        {signals.length > 0 && <SignalsSlab signals={signals} />}
         <Headline details={listing} />
         <ClaimsSlab {...dossier} />
         <Gallery media={listing.media} />
         <DetailsSlab details={listing} />
-        <ChecksForm review={review} />
+        <Slab title={t('water.title')} note={t('water.reviewerNote')}>
+          <WaterFinding water={listing.water} />
+        </Slab>
+        <ChecksForm review={review} isFlagged={isWaterFlagged(listing.water)} />
       </Scroller>
     </Page>
   );

@@ -13,6 +13,7 @@ import Row from '../kit/Row';
 import Slab from '../kit/Slab';
 import ListingRow from '../listing/ListingRow';
 import StatusPill from '../listing/StatusPill';
+import AvailabilityNotice from './AvailabilityNotice';
 import Interest from './Interest';
 
 interface Props {
@@ -35,6 +36,7 @@ export default function HoldingCard({ listing, onMore }: Props): ReactElement {
       {status === 'rejected' && rejection && (
         <Notice tone="bad" text={describeRejection(rejection, lang)} />
       )}
+      <AvailabilityNotice listing={listing} />
       {hasUnsentEdit && (
         <Notice tone="info" text={t('dashboard.unsentEdit')}>
           <ActionButton

@@ -72,6 +72,7 @@ export const listing = inEveryLanguage({
     approximatePin: 'Approximate: the pin marks {{locality}}, not the property.',
     openMaps: 'Open in Maps',
     noMapsApp: 'This phone has no maps app.',
+    confirmed: 'Confirmed available {{when}}',
   },
   hi: {
     title: 'प्रॉपर्टी',
@@ -143,6 +144,7 @@ export const listing = inEveryLanguage({
     approximatePin: 'अनुमानित: पिन {{locality}} को दिखाता है, संपत्ति को नहीं।',
     openMaps: 'मैप में खोलें',
     noMapsApp: 'इस फ़ोन में मैप ऐप नहीं है।',
+    confirmed: 'उपलब्धता की पुष्टि: {{when}}',
   },
   te: {
     title: 'ఆస్తి',
@@ -213,5 +215,6 @@ export const listing = inEveryLanguage({
     approximatePin: 'సుమారుగా: పిన్ {{locality}} ప్రాంతాన్ని చూపుతుంది, ఆస్తిని కాదు.',
     openMaps: 'మ్యాప్‌లో తెరవండి',
     noMapsApp: 'ఈ ఫోన్‌లో మ్యాప్ యాప్ లేదు.',
+    confirmed: 'లభ్యత నిర్ధారణ: {{when}}',
   },
 });

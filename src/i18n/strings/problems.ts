@@ -36,6 +36,7 @@ export const problems = inEveryLanguage({
     launchNeedsRera: 'A new launch must pass the RERA check.',
     budgetOrder: 'The highest budget is below the lowest.',
     dateNotRecent: 'Each check needs a date from the last seven days.',
+    waterReasonNeeded: 'This site is flagged. Write why it is clear.',
   },
   hi: {
     required: 'यह ज़रूरी है।',
@@ -71,6 +72,7 @@ export const problems = inEveryLanguage({
     launchNeedsRera: 'नए लॉन्च का RERA जाँच में पास होना ज़रूरी है।',
     budgetOrder: 'अधिकतम बजट न्यूनतम से कम है।',
     dateNotRecent: 'हर जाँच की तारीख़ पिछले सात दिनों की होनी चाहिए।',
+    waterReasonNeeded: 'यह जगह चिह्नित है। लिखें कि यह क्यों ठीक है।',
   },
   te: {
     required: 'ఇది తప్పనిసరి.',
@@ -106,5 +108,6 @@ export const problems = inEveryLanguage({
     launchNeedsRera: 'కొత్త లాంచ్ RERA తనిఖీలో తప్పక పాస్ కావాలి.',
     budgetOrder: 'గరిష్ఠ బడ్జెట్ కనిష్ఠం కంటే తక్కువగా ఉంది.',
     dateNotRecent: 'ప్రతి తనిఖీ తేదీ గత ఏడు రోజుల్లోనిది అయి ఉండాలి.',
+    waterReasonNeeded: 'ఈ స్థలం ఫ్లాగ్ అయింది. ఎందుకు క్లియరో రాయండి.',
   },
 });

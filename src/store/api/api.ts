@@ -10,6 +10,6 @@ export const api = createApi({
   refetchOnMountOrArgChange: FRESH_FOR_SEC,
   keepUnusedDataFor: KEPT_FOR_SEC,
   refetchOnReconnect: true,
-  tagTypes: ['Listings', 'Sellers', 'Orders'],
+  tagTypes: ['Listings', 'Sellers', 'Orders', 'Flags'],
   endpoints: () => ({}),
 });

@@ -9,6 +9,7 @@ export const {
   useSellerListingsQuery,
   useDossierQuery,
   useRelistListingMutation,
+  useConfirmAvailabilityMutation,
   useDeleteListingMutation,
   useSubmitListingMutation,
   useWithdrawListingMutation,
@@ -28,6 +29,7 @@ export const {
       queryFn: calling('submitListing'),
       invalidatesTags: ['Listings'],
     }),
+    confirmAvailability: build.mutation({ queryFn: calling('confirmAvailability') }),
     relistListing: build.mutation({ queryFn: calling('relistListing') }),
     deleteListing: build.mutation({
       queryFn: calling('deleteListing'),

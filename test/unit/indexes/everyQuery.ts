@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { MAX_PHOTOS } from '../../../domain/listing/submission';
 import { LOCALITIES } from '../../../domain/localities/localities';
 import { BHK_BANDS } from '../../../domain/search/filters';
 import { SORT_ORDERS } from '../../../domain/search/sortOrders';
@@ -29,6 +30,14 @@ const SEARCHES = everyCombination({
 const ARGUMENTS = {
   searchQueries: SEARCHES.map(search => [search, null]),
   buildInboxQuery: [[{}], [{ listingId: 'flat' }]],
+  buildAuditLogQuery: [
+    [null, null],
+    ['listingApproved', null],
+  ],
+  buildFingerprintQuery: [
+    ['propertyHashes', ['hash']],
+    ['photoHashes', Array(MAX_PHOTOS).fill('hash')],
+  ],
   partsOfListing: [
     ['media', {}],
     ['papers', {}],

@@ -8,6 +8,7 @@ import { unless } from '../../helpers/failure';
 import { processEach } from '../../helpers/processEach';
 import { deleteMatching, writeInBatches } from '../../helpers/writeInBatches';
 import { attachFiles, removeDroppedFiles } from '../attachments';
+import { writeWithdrawal } from '../listings/writeWithdrawal';
 import { tryAdvancePurchase } from '../reports/advancePurchase';
 import { failPurchase, NO_REPORT } from '../reports/purchaseTransitions';
 import { anonymizeThreads } from './anonymizeThreads';
@@ -19,20 +20,15 @@ export const deleteAuthUser: DeletionStep = ({ auth }, userId) =>
 
 /** `purgeDeletedListings` removes them later, with their files. */
 const hideListings: DeletionStep = async (context, userId) => {
-  const { docs } = await context.collections.listings
-    .where('sellerId', '==', userId)
-    .select('status')
-    .get();
+  const { listings } = context.collections;
+  const owned = await listings.where('sellerId', '==', userId).get();
   const deletedAt = timestampNow(context);
-  await writeInBatches(context, docs, (batch, doc) =>
-    batch.update(
-      doc.ref,
-      doc.get('status') === 'draft'
-        ? { deletedAt }
-        : { deletedAt, status: 'withdrawn', sellerName: '' },
-    ),
-  );
-  await processEach(docs, ({ id }) => eraseAuditNotes(context, id));
+  await writeInBatches(context, owned.docs, (batch, doc) => {
+    const listing = doc.data();
+    if (listing.status === 'draft') batch.update(doc.ref, { deletedAt });
+    else writeWithdrawal(context, batch, listing, { deletedAt, sellerName: '' });
+  });
+  await processEach(owned.docs, ({ id }) => eraseAuditNotes(context, id));
 };
 
 const closePurchases: DeletionStep = async (context, userId) => {

@@ -27,7 +27,7 @@ const readThreadEvidence: EvidenceReader = async (context, reporterId, threadId)
   );
   return {
     accusedId: getCounterpart(thread, reporterId).id,
-    listingId: thread.listingId,
+    listingId: reporterId === thread.buyerId ? thread.listingId : null,
     excerpt: messages
       .reverse()
       .map(({ senderId, text }) => ({ isFromReporter: senderId === reporterId, text })),
@@ -44,7 +44,15 @@ const readAnswerEvidence: EvidenceReader = async ({ collections }, reporterId, t
   };
 };
 
+const readListingEvidence: EvidenceReader = async ({ collections }, reporterId, listingId) => {
+  const listing = (await collections.listings.doc(listingId).get()).data();
+  if (listing?.status !== 'live') throw new Refusal('listingNotLive');
+  if (listing.sellerId === reporterId) throw new Refusal('ownListing');
+  return { accusedId: listing.sellerId, listingId, excerpt: [] };
+};
+
 const EVIDENCE_READERS: Record<FlagKind, EvidenceReader> = {
+  listing: readListingEvidence,
   thread: readThreadEvidence,
   answer: readAnswerEvidence,
 };
@@ -62,7 +70,7 @@ export async function submitFlag(
     ...evidence,
     id,
     reporterId,
-    status: 'pending',
+
     submittedAt: timestampNow(context),
   });
 }

@@ -8,6 +8,7 @@ import { isRepeatedDecision, recordDecision, type Decision } from '../../helpers
 import { timestampNow, type Context } from '../../helpers/context';
 import type { Member } from '../accounts';
 import { notifyUser } from '../notifications';
+import { readParts, submissionOf } from './listingParts';
 import { requireReviewable } from './requireReviewable';
 
 export async function decideListing(
@@ -41,6 +42,15 @@ export async function decideListing(
       throw new Refusal('wrongStatus');
     }
 
+    const submission = submissionOf(listing, await readParts(context, transaction, listingId));
+    if (submission) {
+      // Only an approval's note, which explains a water flag, is of use to the next reviewer.
+      transaction.set(context.collections.lastReviews.doc(listingId), {
+        submission,
+        checks: review.checks,
+        note: rejection ? '' : review.note,
+      });
+    }
     const now = timestampNow(context);
     const checks = { ...review.checks, checkedAt: now };
     transaction.set(ref, {

@@ -9,6 +9,7 @@ import { processEach } from '../../helpers/processEach';
 import type { Member } from '../accounts';
 import { dropFiles, removeDroppedFiles } from '../attachments';
 import { deleteParts, readParts } from './listingParts';
+import { writeWithdrawal } from './writeWithdrawal';
 
 /** An id is never used again, or a new listing would inherit the old one's threads and reports. */
 export async function wasDeleted(
@@ -23,14 +24,15 @@ export async function wasDeleted(
 
 /** Removes a listing with its parts and their files, unless a paid report is waiting on it. */
 export async function purgeListing(context: Context, listingId: string): Promise<void> {
-  const { listings, retiredListings, reportOrders, titleFindings } = context.collections;
+  const { listings, retiredListings, reportOrders, titleFindings, fingerprints, lastReviews } =
+    context.collections;
   const ref = listings.doc(listingId);
   // No order can be added after this check, because the listing is no longer live.
   if (!(await reportOrders.where('listingId', '==', listingId).limit(1).get()).empty) return;
 
   const sellerId = await context.db.runTransaction(async transaction => {
     const listing = (await transaction.get(ref)).data();
-    if (!listing) return undefined;
+    if (!listing?.deletedAt) return undefined;
     const parts = await readParts(context, transaction, listingId);
     const paths = [
       ...parts.media.flatMap(item => [item.storagePath, item.thumbPath ?? []].flat()),
@@ -43,7 +45,8 @@ export async function purgeListing(context: Context, listingId: string): Promise
     });
     deleteParts(context, transaction, listingId, parts);
     transaction.delete(ref);
-    transaction.delete(titleFindings.doc(listingId));
+    for (const records of [titleFindings, fingerprints, lastReviews])
+      transaction.delete(records.doc(listingId));
     if (listing.status !== 'draft') transaction.set(retiredListings.doc(listingId), {});
     return listing.sellerId;
   });
@@ -56,15 +59,13 @@ export async function deleteListing(
   { listingId }: CallInput<'deleteListing'>,
 ): Promise<void> {
   const ref = context.collections.listings.doc(listingId);
-  const listing = (await ref.get()).data();
-  if (!listing) return;
-  if (listing.sellerId !== seller.id) throw new Refusal('forbidden');
-  if (listing.status !== 'draft') {
-    await ref.update({
-      status: 'withdrawn',
-      deletedAt: listing.deletedAt ?? timestampNow(context),
-    });
-  }
+  await context.db.runTransaction(async transaction => {
+    const listing = (await transaction.get(ref)).data();
+    if (listing && listing.sellerId !== seller.id) throw new Refusal('forbidden');
+    if (listing?.status === 'draft') transaction.update(ref, { deletedAt: timestampNow(context) });
+    else if (listing)
+      writeWithdrawal(context, transaction, listing, { deletedAt: timestampNow(context) });
+  });
   await purgeListing(context, listingId);
 }
 

@@ -10,6 +10,8 @@ import { alreadyHolds } from '../../helpers/alreadyHolds';
 import { timestampNow, type Context } from '../../helpers/context';
 import type { Member } from '../accounts';
 import { attachFiles, removeDroppedFiles } from '../attachments';
+import { createFingerprint } from '../review/fingerprint';
+import { screenPin } from '../water/waterLayers';
 import { wasDeleted } from './deleteListing';
 import { fileUses, readParts, submissionOf, withSortedPapers, writeParts } from './listingParts';
 
@@ -56,6 +58,7 @@ export async function submitListing(
   }
 
   const ref = context.collections.listings.doc(listingId);
+  const water = await screenPin(context, details.pin);
   const { status } = await context.db.runTransaction(async transaction => {
     // Locks the seller, so that a racing deletion or revocation cannot miss this listing.
     const seller = (await transaction.get(context.collections.users.doc(sellerId))).data();
@@ -91,9 +94,20 @@ export async function submitListing(
         ...item,
         durationSec: factsOf(item.storagePath).durationSec,
       })),
+      // A live listing keeps the screening that its reviewer saw.
+      water: keepsStatus ? earlier.water : water,
+      confirmedAt: now,
+      isConfirmationDue: false,
       updatedAt: now,
     };
     transaction.set(ref, listing);
+    const photoHashes = submission.media
+      .filter(({ kind }) => kind === 'photo')
+      .map(({ storagePath }) => factsOf(storagePath).sha256);
+    transaction.set(
+      context.collections.fingerprints.doc(listingId),
+      createFingerprint(submission, photoHashes),
+    );
     writeParts(context, transaction, listingId, parts, {
       ownership: { ...submission.ownership, sellerId },
       media: listing.media.map((item, order) => ({

@@ -1,8 +1,8 @@
 import type { CallInput } from '../../../../domain/calls/contract';
-import { statusAfter } from '../../../../domain/listing/lifecycle';
 import { Refusal } from '../../../../domain/refusal';
-import { timestampNow, type Context } from '../../helpers/context';
+import type { Context } from '../../helpers/context';
 import type { Member } from '../accounts';
+import { writeWithdrawal } from './writeWithdrawal';
 
 export function withdrawListing(
   context: Context,
@@ -15,8 +15,7 @@ export function withdrawListing(
     if (!listing) throw new Refusal('notFound');
     if (listing.sellerId !== seller.id) throw new Refusal('forbidden');
     if (listing.status === 'withdrawn') return;
-    const status = statusAfter(listing.status, 'withdraw');
-    if (!status) throw new Refusal('wrongStatus');
-    transaction.update(ref, { status, withdrawReason: reason, updatedAt: timestampNow(context) });
+    if (listing.status === 'draft') throw new Refusal('wrongStatus');
+    writeWithdrawal(context, transaction, listing, { withdrawReason: reason });
   });
 }

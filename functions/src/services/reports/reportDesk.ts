@@ -8,7 +8,7 @@ import { Refusal } from '../../../../domain/refusal';
 import { TITLE_CHECKS } from '../../../../domain/titleReport/checks';
 import { hasSeriousFinding, isRecentDate } from '../../../../domain/titleReport/findings';
 import { computeTrustScore, MAX_TRUST_SCORE } from '../../../../domain/titleReport/trustScore';
-import { createReopenedNotification } from '../../../../domain/wording/notifications';
+import { createDashboardNotification } from '../../../../domain/wording/notifications';
 import { recordDecision } from '../../helpers/auditLog';
 import { readRows } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
@@ -87,7 +87,8 @@ export async function recordFindings(
     findings,
   );
   const reopened = !isRetry && (await storeFindings(context, reviewer.id, input));
-  if (reopened) await notifyUser(context, reopened.sellerId, createReopenedNotification(reopened));
+  if (reopened)
+    await notifyUser(context, reopened.sellerId, createDashboardNotification('reopened', reopened));
   await processEach(orders, ({ id }) => tryAdvancePurchase(context, id));
 }
 

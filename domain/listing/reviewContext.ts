@@ -1,0 +1,29 @@
+import type { CheckedPart } from './lifecycle';
+import type { Review } from './review';
+import type { Submission } from './submission';
+
+export type SignalKind =
+  | 'sameProperty'
+  | 'samePhoto'
+  | 'reraConflict'
+  | 'manyListings'
+  | 'earlierRejections'
+  | 'seriousFinding';
+
+/** Something for the reviewer to look into. A signal decides nothing. */
+export interface Signal {
+  kind: SignalKind;
+  count: number;
+  /** The other listings involved. */
+  listingIds: string[];
+}
+
+export interface PreviousReview
+  extends Pick<Review, 'checks' | 'note'>, Pick<Submission, 'details' | 'ownership'> {
+  changedParts: CheckedPart[];
+}
+
+export interface ReviewContext {
+  signals: Signal[];
+  previous: PreviousReview | null;
+}

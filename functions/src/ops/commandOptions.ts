@@ -1,0 +1,4 @@
+export interface CommandOptions {
+  source?: string;
+  date?: string;
+}
