@@ -47,17 +47,16 @@ service cloud.firestore {
       return value == null || (value is int && value >= 0 && value <= max);
     }
 
+    function isSubset(values, allowed) {
+      return values.hasOnly(allowed) && values.size() == values.toSet().size();
+    }
+
     // Comparing anything but a number is an error, which denies.
     function isBetween(value, min, max) {
       return value >= min && value <= max;
     }
 
     match /users/{userId} {
-      function isTopicList(topics) {
-        return topics.size() == topics.toSet().size()
-          && topics.hasOnly(['messages', 'reviews', 'reports']);
-      }
-
       // A newcomer is signed in before the server has made the document.
       allow get: if request.auth != null && request.auth.uid == userId
         && (resource == null || resource.data.deletedAt == null);
@@ -66,13 +65,47 @@ service cloud.firestore {
         && changesOnly(['name', 'lang', 'mutedTopics'])
         && isFilledText(request.resource.data.name, 80)
         && request.resource.data.lang in ['en', 'hi', 'te']
-        && isTopicList(request.resource.data.mutedTopics);
+        && isSubset(request.resource.data.mutedTopics, ['messages', 'reviews', 'reports', 'alerts']);
 
       match /shortlist/{listingId} {
         allow read, delete: if isUser(userId);
         allow create, update: if isUser(userId)
           && request.resource.data
             == {'userId': userId, 'listingId': listingId, 'addedAt': request.time};
+      }
+
+      match /savedSearches/{searchId} {
+        function isWellFormedFilters(filters) {
+          return hasExactly(filters, [
+              'mode', 'types', 'localities', 'bhk', 'minPrice', 'maxPrice', 'launchesOnly'
+            ])
+            && filters.mode in ['sale', 'rent']
+            && isSubset(filters.types, ['apartment', 'villa', 'house', 'plot'])
+            && isText(filters.localities.join(','), 1000)
+            && isSubset(filters.bhk, [1, 2, 3, 4, 5])
+            && isCountOrNull(filters.minPrice, 100000000000)
+            && isCountOrNull(filters.maxPrice, 100000000000)
+            && filters.launchesOnly is bool;
+        }
+
+        function isWellFormedSearch(search) {
+          return hasExactly(search, [
+              'id', 'userId', 'filters', 'isMuted', 'matchKeys', 'minPrice', 'maxPrice'
+            ])
+            && search.id == searchId
+            && search.userId == userId
+            && isWellFormedFilters(search.filters)
+            && search.isMuted is bool
+            && isText(search.matchKeys.join(','), 20000)
+            && search.minPrice is int
+            && search.maxPrice is int;
+        }
+
+        allow read, delete: if isUser(userId);
+        // Twenty ids, so twenty searches.
+        allow create, update: if isUser(userId)
+          && searchId.matches('1?[0-9]')
+          && isWellFormedSearch(request.resource.data);
       }
 
       match /advisorTurns/{turnId} {
@@ -300,6 +333,10 @@ service cloud.firestore {
         allow create, update: if maySavePart() && isWellFormedOwnership(request.resource.data);
         allow delete: if mayDeletePart();
       }
+    }
+
+    match /marketRates/{marketKey} {
+      allow get: if isMember();
     }
 
     match /purchases/{purchaseId} {

@@ -1,7 +1,7 @@
 import type { Language } from './language';
 import type { Millis } from './time';
 
-export const PUSH_TOPICS = ['messages', 'reviews', 'reports'] as const;
+export const PUSH_TOPICS = ['messages', 'reviews', 'reports', 'alerts'] as const;
 export type PushTopic = (typeof PUSH_TOPICS)[number];
 
 /** Plain text throughout. */

@@ -37,6 +37,8 @@ export const REFUSAL_CODES = [
   'paymentFailed',
   'receiptInvalid',
   'receiptUnsent',
+  'visitTimeInvalid',
+  'savedSearchLimit',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

@@ -1,6 +1,7 @@
 import { seedSampleData } from '../seed/sampleData';
 import { beforeExit, runCommand, untilInterrupted } from './command';
 import { currentStack, webOrigin } from './environment';
+import { runWithoutTriggers } from './runWithoutTriggers';
 import { hasSavedData, markWhole } from './savedData';
 import { startStack } from './startStack';
 
@@ -13,7 +14,7 @@ runCommand(async () => {
   });
   if (!hasSavedData(stack)) {
     console.log('Adding sample data…');
-    await seedSampleData();
+    await runWithoutTriggers(seedSampleData);
   }
   await markWhole(stack);
   console.log(`\nPakka is ready at ${webOrigin(stack)}\nCtrl-C saves your data and stops it.\n`);

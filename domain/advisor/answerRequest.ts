@@ -1,4 +1,6 @@
 import type { Listing } from '../listing/listing';
+import { getMarketKey, summarizeRates, type MarketRates } from '../pricing/marketRates';
+import { buildMarketRatesQuery } from '../queries/advisorQueries';
 import type { QuerySpec } from '../queries/querySpec';
 import { liveListingsAmong, searchQueries } from '../queries/searchQueries';
 import { ADVISOR_PHRASES } from '../wording/advisorPhrases';
@@ -12,7 +14,7 @@ import { MAX_ADVISED_LISTINGS, type AdvisorReply, type AdvisorState } from './tu
 /** With the probes of `findSuggestion`, a turn reads at most 100 listings. */
 const CANDIDATE_COUNT = 40;
 
-type QueryRunner = (spec: QuerySpec) => Promise<Listing[]>;
+type QueryRunner = <Entity = Listing>(spec: QuerySpec) => Promise<Entity[]>;
 
 function createListingFinder(runQuery: QueryRunner, request: AdvisorRequest): ListingFinder {
   return async (search, limit) => {
@@ -53,8 +55,15 @@ async function searchForReply(
     CANDIDATE_COUNT,
   );
   const listings = rankListings(candidates, request.wishes).slice(0, MAX_ADVISED_LISTINGS);
-  if (listings.length > 0)
-    return createReply('matches', formatMatchesReply(request, listings), listings);
+  const [best] = listings;
+  if (best) {
+    const [market] = await runQuery<MarketRates>(buildMarketRatesQuery(getMarketKey(best)));
+    return createReply(
+      'matches',
+      formatMatchesReply(request, listings, summarizeRates(market, best.id)),
+      listings,
+    );
+  }
 
   const suggestion = await findSuggestion(findListings, filters);
   return { ...createReply('noMatch', formatNoMatchReply(request, suggestion)), suggestion };
@@ -70,7 +79,7 @@ export async function answerRequest(
   if (intent === 'other') return { reply: createReply('help', phrases.help), state };
 
   const shownIds = intent === 'legal' || comparative ? state.shownIds : [];
-  const stillLive = (await Promise.all(liveListingsAmong(shownIds).map(runQuery))).flat();
+  const stillLive = (await Promise.all(liveListingsAmong(shownIds).map(runQuery<Listing>))).flat();
   const shown = stillLive.sort((a, b) => shownIds.indexOf(a.id) - shownIds.indexOf(b.id));
   if (intent === 'legal') {
     const text = [

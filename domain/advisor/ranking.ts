@@ -1,5 +1,6 @@
 import type { Listing } from '../listing/listing';
 import { isOneOf } from '../lists';
+import { getExactRate } from '../pricing/marketRates';
 import type { Wishes } from './request';
 
 /** A fact that the listing does not state counts as unmet. */
@@ -18,5 +19,5 @@ export const rankListings = (listings: Listing[], wishes: Wishes): Listing[] =>
   [...listings].sort(
     (a, b) =>
       countUnmetWishes(a, wishes) - countUnmetWishes(b, wishes) ||
-      a.price / a.areaSqft - b.price / b.areaSqft,
+      getExactRate(a) - getExactRate(b),
   );

@@ -1,7 +1,8 @@
-import { object } from 'yup';
+import { number, object } from 'yup';
 import { choiceField, idField, problem, textField } from '../fields';
 import { flagSchema } from '../flags';
 import { MAX_REASON_LENGTH } from '../listing/review';
+import { VISIT_ACTIONS } from '../messaging/visit';
 import { defineCall, returns } from './defineCall';
 
 export const messageCalls = {
@@ -17,6 +18,16 @@ export const messageCalls = {
     input: object({ threadId: idField() }),
     result: returns(),
     perHour: 2400,
+  }),
+  updateVisit: defineCall({
+    access: 'member',
+    input: object({
+      threadId: idField(),
+      action: choiceField(VISIT_ACTIONS),
+      startsAt: number().required().integer(),
+    }),
+    result: returns(),
+    perHour: 60,
   }),
   resolveFlag: defineCall({
     access: 'reviewer',

@@ -1,6 +1,7 @@
 import type { Point } from '../geo';
 import { localityByName } from '../localities/localities';
 import { pricePerSqft } from '../money';
+import type { ApprovedPrice } from '../pricing/priceHistory';
 import { keysOfListing, type SearchKeys } from '../search/searchKeys';
 import type { Millis } from '../time';
 import type { SellerKind } from '../user';
@@ -97,6 +98,7 @@ export interface Listing<Time = Millis>
   /** When the seller last submitted the listing or said that it is available. */
   confirmedAt: Time;
   isConfirmationDue: boolean;
+  priceHistory: ApprovedPrice<Time>[];
   /** The listing's half of an account token, by which a receipt finds it. */
   billingKey: string;
   viewCount: number;

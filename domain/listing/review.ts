@@ -1,5 +1,5 @@
 import { array, object, type InferType } from 'yup';
-import { choiceField, textField, type Reading } from '../fields';
+import { choiceField, textField, type Problem, type Reading } from '../fields';
 import type { Millis } from '../time';
 import { isWaterFlagged, type WaterResult } from '../water/screening';
 
@@ -70,3 +70,7 @@ export function judge(
   if (isWaterFlagged(listing.water) && !note) return { problem: 'waterReasonNeeded' };
   return { value: null };
 }
+
+/** The field of a review that a problem from `judge` is about. */
+export const getProblemField = (code: Problem): 'checks.reraStatus' | 'note' =>
+  code === 'launchNeedsRera' ? 'checks.reraStatus' : 'note';

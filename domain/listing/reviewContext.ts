@@ -8,11 +8,13 @@ export type SignalKind =
   | 'reraConflict'
   | 'manyListings'
   | 'earlierRejections'
-  | 'seriousFinding';
+  | 'seriousFinding'
+  | 'priceOutlier';
 
 /** Something for the reviewer to look into. A signal decides nothing. */
 export interface Signal {
   kind: SignalKind;
+  /** For `priceOutlier`, the rate as a percentage of the median. */
   count: number;
   /** The other listings involved. */
   listingIds: string[];

@@ -2,6 +2,7 @@ import type { ListingDetails } from '../listing/details';
 import { coverOf, type Listing } from '../listing/listing';
 import type { Millis } from '../time';
 import type { Message } from './message';
+import type { Visit } from './visit';
 
 /** The listing as it was when the thread was opened, so that the thread outlives it. */
 export type ListingSnapshot = Pick<ListingDetails, 'type' | 'bhk' | 'locality'> & {
@@ -31,6 +32,9 @@ export interface Thread<Time = Millis> {
   lastMessage: Pick<Message, 'senderId' | 'text'> | null;
   lastMessageAt: Time | null;
   unreadCounts: Record<Party, number>;
+  visit: Visit | null;
+  /** Null unless an accepted visit's reminder is still to be sent. */
+  visitReminderAt: Time | null;
 }
 
 export const OTHER_PARTY = { buyer: 'seller', seller: 'buyer' } as const;

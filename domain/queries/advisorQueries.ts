@@ -6,3 +6,8 @@ export const buildAdvisorTurnsQuery = (userId: string): QuerySpec => ({
   orderBy: [['createdAt', 'desc']],
   limit: PAGE_LIMIT,
 });
+
+export const buildMarketRatesQuery = (marketKey: string): QuerySpec => ({
+  from: 'marketRates',
+  where: [['key', '==', marketKey]],
+});

@@ -23,3 +23,8 @@ export const buildUnconfirmedListingsQuery = (confirmedBy: Millis): QuerySpec =>
     ['confirmedAt', '<=', new Date(confirmedBy)],
   ],
 });
+
+export const buildDueVisitRemindersQuery = (now: Millis): QuerySpec => ({
+  from: 'threads',
+  where: [['visitReminderAt', '<=', new Date(now)]],
+});

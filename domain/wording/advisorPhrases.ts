@@ -29,6 +29,8 @@ const en = {
   formatLarger: (area: string): string => `${area} larger`,
   formatDistance: (distance: string, locality: string): string => `${distance} from ${locality}`,
   formatFacing: (direction: string): string => `${direction} facing`,
+  formatMarket: (count: number, range: string): string =>
+    `${count} listings like No. 1 in its locality typically ask ${range}.`,
 };
 
 export const ADVISOR_PHRASES: Record<Language, typeof en> = {
@@ -59,6 +61,8 @@ export const ADVISOR_PHRASES: Record<Language, typeof en> = {
     formatLarger: area => `${area} बड़ा`,
     formatDistance: (distance, locality) => `${locality} से ${distance} दूर`,
     formatFacing: direction => `${direction} मुखी`,
+    formatMarket: (count, range) =>
+      `उसी इलाक़े में नंबर 1 जैसी ${count} लिस्टिंग का आम माँगा दाम: ${range}।`,
   },
   te: {
     help: 'నేను హైదరాబాద్‌లో Pakka ధృవీకరించిన లిస్టింగ్‌లను మాత్రమే వెతుకుతాను. మీకు ఏం కావాలో చెప్పండి, ఉదాహరణకు “కొండాపూర్‌లో 80 లక్షల లోపు 2 BHK”.',
@@ -87,5 +91,7 @@ export const ADVISOR_PHRASES: Record<Language, typeof en> = {
     formatLarger: area => `${area} పెద్దది`,
     formatDistance: (distance, locality) => `${locality} నుంచి ${distance} దూరం`,
     formatFacing: direction => `${direction} ఫేసింగ్`,
+    formatMarket: (count, range) =>
+      `అదే ప్రాంతంలో నంబర్ 1 లాంటి ${count} లిస్టింగ్‌లు సాధారణంగా ${range} అడుగుతున్నాయి.`,
   },
 };

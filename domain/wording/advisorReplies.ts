@@ -6,8 +6,9 @@ import { distanceKm } from '../geo';
 import type { Language } from '../language';
 import type { Listing } from '../listing/listing';
 import { localityByName, localityLabel } from '../localities/localities';
+import type { RateSummary } from '../pricing/marketRates';
 import { ADVISOR_PHRASES } from './advisorPhrases';
-import { wordArea, wordKm, wordRupees } from './figures';
+import { formatRateRange, wordArea, wordKm, wordRupees } from './figures';
 import { wordBhk, wordBudget, wordFilters } from './filters';
 import { VOCABULARY } from './vocabulary';
 
@@ -68,14 +69,26 @@ const formatUnderstood = (request: AdvisorRequest): string =>
     wordFilters(toSearchFilters(request), request.lang),
   );
 
-export function formatMatchesReply(request: AdvisorRequest, listings: Listing[]): string {
+export function formatMatchesReply(
+  request: AdvisorRequest,
+  listings: Listing[],
+  market: RateSummary | null,
+): string {
   const { lang, wishes } = request;
   const phrases = ADVISOR_PHRASES[lang];
   const wishText = formatWishes(wishes, lang);
   const metCount = listings.filter(listing => countUnmetWishes(listing, wishes) === 0).length;
   const summary = [formatUnderstood(request), phrases.formatCount(listings.length)];
   if (wishText) summary.push(phrases.formatWishesMet(wishText, metCount));
-  return `${summary.join(' ')}\n\n${formatComparisons(listings, lang).join(' ')}`.trim();
+  const comparisons = formatComparisons(listings, lang);
+  if (market)
+    comparisons.push(
+      phrases.formatMarket(
+        market.rates.length,
+        formatRateRange(market, toSearchFilters(request).mode, lang),
+      ),
+    );
+  return `${summary.join(' ')}\n\n${comparisons.join(' ')}`.trim();
 }
 
 export function formatNoMatchReply(request: AdvisorRequest, suggestion: Suggestion | null): string {

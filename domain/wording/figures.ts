@@ -58,3 +58,11 @@ export const wordSummary = (
 
 export const wordKm = (km: number, lang: Language): string =>
   `${Number(Math.max(km, 0.1).toFixed(km < 10 ? 1 : 0))} ${VOCABULARY[lang].unit.km}`;
+
+/** "₹5,200 – ₹6,100/sq ft" */
+export const formatRateRange = (
+  { low, high }: { low: number; high: number },
+  mode: Mode,
+  lang: Language,
+): string =>
+  `${low < 0.5 ? `<${formatRupees(1)}` : formatRupees(Math.round(low))} – ${wordRate({ price: high, areaSqft: 1, mode }, lang)}`;

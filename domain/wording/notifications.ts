@@ -60,7 +60,7 @@ type ListingSummary = Pick<Listing, 'id' | 'type' | 'bhk' | 'locality'>;
 
 /** `thread` is as it was before `message`. */
 export function createMessageNotification(
-  thread: Omit<Thread, 'lastMessageAt'>,
+  thread: Thread<unknown>,
   { senderId, text }: Pick<Message, 'senderId' | 'text'>,
 ): Notification {
   const senderName = thread.names[getParty(thread, senderId)] ?? '';

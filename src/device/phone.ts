@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import type { Services } from '../services/services';
 import CameraView from './CameraView';
 import DayPicker from './DayPicker';
@@ -36,6 +36,7 @@ export function openPhone({ googleMapsKey }: { googleMapsKey: string }): Phone {
       permissions,
       places,
       savePdf,
+      shareText: message => Share.share({ message }),
       subscribeToUrls,
       startVoiceRecording,
       PdfView,

@@ -2,7 +2,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../domain/listing/listing';
-import { failedChecks, reviewSchema, type Checks, type Review } from '../../domain/listing/review';
+import {
+  failedChecks,
+  getProblemField,
+  judge,
+  reviewSchema,
+  type Checks,
+  type Review,
+} from '../../domain/listing/review';
 import type { PreviousReview } from '../../domain/listing/reviewContext';
 import { useProfile } from '../contexts/ProfileContext';
 import { useDecideListingMutation, useLazyNextPendingListingQuery } from '../store/api/reviewApi';
@@ -21,10 +28,8 @@ export interface ListingReview {
   error: unknown;
 }
 
-export function useListingReview(
-  { id: listingId, revision, submittedAt }: Listing,
-  previous: PreviousReview | null,
-): ListingReview {
+export function useListingReview(listing: Listing, previous: PreviousReview | null): ListingReview {
+  const { id: listingId, revision, submittedAt } = listing;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -42,6 +47,9 @@ export function useListingReview(
   const [decideListing, { isLoading, error }] = useDecideListingMutation();
 
   const send = async (review: Review): Promise<void> => {
+    const judgement = judge(review, listing);
+    if ('problem' in judgement)
+      return form.setError(getProblemField(judgement.problem), { message: judgement.problem });
     const { data } = await decideListing({ ...review, listingId, revision });
     if (!data) return;
     toast.success(t(`review.outcomes.${data.status}`));

@@ -21,6 +21,7 @@ import ReviewSellerScreen from '../screens/reviewer/ReviewSellerScreen';
 import CompareScreen from '../screens/seeker/CompareScreen';
 import ListingScreen from '../screens/seeker/ListingScreen';
 import PhotosScreen from '../screens/seeker/PhotosScreen';
+import SavedSearchesScreen from '../screens/seeker/SavedSearchesScreen';
 import VideoScreen from '../screens/seeker/VideoScreen';
 import CameraScreen from '../screens/seller/CameraScreen';
 import ListingEditorScreen from '../screens/seller/ListingEditorScreen';
@@ -40,6 +41,7 @@ const MEMBER_SCREENS = (
     <Screen name="Photos" component={PhotosScreen} />
     <Screen name="Video" component={VideoScreen} />
     <Screen name="Compare" component={CompareScreen} />
+    <Screen name="SavedSearches" component={SavedSearchesScreen} />
     <Screen name="Thread" component={ThreadScreen} />
     <Screen name="Enquiries" component={EnquiriesScreen} />
     <Screen name="BlockedUsers" component={BlockedUsersScreen} />

@@ -32,6 +32,7 @@ export type Routes = {
   Photos: { paths: string[]; index: number };
   Video: { storagePath: string };
   Compare: undefined;
+  SavedSearches: undefined;
   Thread: { threadId: string };
   Enquiries: { listingId: string };
   BlockedUsers: undefined;

@@ -108,6 +108,8 @@ export interface Device {
   vibrate: (outcome: 'success' | 'warning' | 'error') => void;
   permissions: Permissions;
   places: Places;
+  /** Opens the share sheet. Resolves if the user cancels. */
+  shareText: (text: string) => Promise<unknown>;
   /** Reports each URL that opens the app, starting with the one that launched it. */
   subscribeToUrls: (listener: (url: string) => void) => Stop;
   /** Lets the user choose where to save a PDF. Resolves if they cancel. */

@@ -97,7 +97,7 @@ test('after deletion and purge, no document or file holds the name or number', a
 test('a new name and a muted topic reach the server', async ({ newPhone }) => {
   const phone = await newPhone(await anOwner());
   await phone.tab('Profile');
-  await phone.saving(() => phone.control('switch', 'Enquiries and replies').click());
+  await phone.saving(() => phone.control('switch', 'Messages and visits').click());
   await phone.inspect('profile-settings');
   await phone.tap('Change name');
   await phone.type('Name', '  Srinu   Reddy ');

@@ -27,6 +27,7 @@ describe('submitting', () => {
       confirmedAt: backend.timestamp(),
       isConfirmationDue: false,
       water: null,
+      priceHistory: [],
       ...input.details,
       id: input.listingId,
       sellerId: seller.id,

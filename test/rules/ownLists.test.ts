@@ -1,5 +1,8 @@
 import { serverTimestamp } from 'firebase/firestore';
-import { as, write } from './support/database';
+import { MAX_PRICE, PROPERTY_TYPES } from '../../domain/listing/details';
+import { BHK_BANDS, NO_FILTERS } from '../../domain/search/filters';
+import { createSavedSearch, MAX_SAVED_SEARCHES } from '../../domain/search/savedSearch';
+import { as, isAllowed, write } from './support/database';
 import { EARLIER, text } from './support/documents';
 import { describeAccess, testFieldValues } from './support/matrix';
 
@@ -45,3 +48,52 @@ describeOwnList(
     updatedAt: { refuses: [EARLIER] },
   },
 );
+
+const listFilters = changes => changes.map(change => ({ ...NO_FILTERS, ...change }));
+
+describeOwnList(
+  'a saved search',
+  'users/owner/savedSearches/19',
+  createSavedSearch('owner', '19', NO_FILTERS),
+  {
+    id: { refuses: ['0'] },
+    userId: { refuses: ['stranger'] },
+    isMuted: { takes: [true], refuses: [1] },
+    matchKeys: { takes: [Array(150).fill(text(100))], refuses: [[text(20_001)], 'key'] },
+    minPrice: { refuses: [null] },
+    maxPrice: { refuses: ['1'] },
+    filters: {
+      takes: listFilters([
+        {
+          mode: 'rent',
+          types: PROPERTY_TYPES,
+          localities: ['Kondapur'],
+          bhk: BHK_BANDS,
+          minPrice: 1,
+          maxPrice: MAX_PRICE,
+        },
+      ]),
+      refuses: listFilters([
+        { mode: 'lease' },
+        { types: ['castle'] },
+        { localities: [text(1001)] },
+        { bhk: [6] },
+        { minPrice: -1 },
+        { maxPrice: '1' },
+        { launchesOnly: null },
+        { stray: 1 },
+      ]),
+    },
+  },
+);
+
+test('a user cannot save more searches than the limit', async () => {
+  const id = String(MAX_SAVED_SEARCHES);
+  expect(
+    await isAllowed(
+      write(as('owner'), {
+        [`users/owner/savedSearches/${id}`]: createSavedSearch('owner', id, NO_FILTERS),
+      }),
+    ),
+  ).toBe(false);
+});

@@ -22,6 +22,8 @@ for (const collection of [
   'lastReviews',
   'waterLayers',
   'waterChunks',
+  'listingEvents',
+  'alertMarkers',
   'anythingElse',
 ]) {
   describeAccess(collection, record(collection, {}));
@@ -41,3 +43,8 @@ describeAccess("a purchase's PDF", {
   given: { 'purchases/first': { userId: 'owner' } },
   allowed: { owner: ['read'] },
 });
+
+describeAccess(
+  'market rates',
+  record('marketRates', { stranger: ['read'], owner: ['read'], reviewer: ['read'] }),
+);

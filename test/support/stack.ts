@@ -18,17 +18,6 @@ export function emptyDatabase() {
 export const moveClock = offset =>
   send('POST', `${webOrigin(currentStack())}/stand-ins/clock`, { offset });
 
-/** Runs `work` with the emulator's background triggers off, for bulk seeding. */
-export async function runWithoutTriggers(work) {
-  const hubUrl = `http://${HOST}:${currentStack().ports.hub}/functions`;
-  await send('PUT', `${hubUrl}/disableBackgroundTriggers`);
-  try {
-    return await work();
-  } finally {
-    await send('PUT', `${hubUrl}/enableBackgroundTriggers`);
-  }
-}
-
 /** The emulator runs no schedule, but serves each scheduled function over HTTP. */
 export function runScheduledFunction(name) {
   const { projectId, ports } = currentStack();

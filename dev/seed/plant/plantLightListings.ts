@@ -3,6 +3,7 @@ import { MODES, type ListingDetails } from '../../../domain/listing/details';
 import { deriveFields, type Listing } from '../../../domain/listing/listing';
 import { MINUTE, type Millis } from '../../../domain/time';
 import { getBillingKey } from '../../../functions/src/helpers/accountToken';
+import { addMarketRate } from '../../../functions/src/services/listings/marketRates';
 import type { SampleAccount } from '../accounts';
 import { inventDetails } from '../catalogue/details';
 import { createGallery, type Picture } from '../catalogue/gallery';
@@ -59,6 +60,7 @@ function liveListing(
     water: null,
     confirmedAt: time,
     isConfirmationDue: false,
+    priceHistory: [{ price: details.price, mode: details.mode, approvedAt: time }],
     viewCount: 0,
     dailyViews: {},
     enquiryCount: 0,
@@ -78,7 +80,8 @@ export async function plantLightListings(
   listings: LightListing[],
   { seller, newestAt = seedContext().ports.now(), onProgress }: Options,
 ): Promise<number> {
-  const { db, collections } = seedContext();
+  const context = seedContext();
+  const { db, collections } = context;
   const refOf = ({ id }: LightListing) => collections.listings.doc(id);
   const picturesFor = createGallery(createChance('light covers'));
   const covers = new Map<string, StoredPhoto>();
@@ -99,9 +102,12 @@ export async function plantLightListings(
       if (stored[index]?.exists) continue;
       const cover = await storedCover(picturesFor(listing.details)[0]);
       const time = Timestamp.fromMillis(newestAt - (start + index) * MINUTE);
-      batch.set(refOf(listing), liveListing(listing, seller, cover, time));
+      const live = liveListing(listing, seller, cover, time);
+      batch.set(refOf(listing), live);
+      addMarketRate(context, batch, live);
+      added++;
     }
-    added += (await batch.commit()).length;
+    await batch.commit();
     onProgress?.(start + group.length, listings.length);
   }
   return added;

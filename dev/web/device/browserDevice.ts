@@ -22,6 +22,8 @@ export function createBrowserDevice(phoneName: string): Device {
     permissions,
     places,
     savePdf,
+    // eslint-disable-next-line no-alert -- A desktop browser has no share sheet.
+    shareText: async text => window.prompt('Put the link after app.html# to open it.', text),
     subscribeToUrls,
     startVoiceRecording,
     PdfView,

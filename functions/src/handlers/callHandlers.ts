@@ -16,6 +16,7 @@ import { relistListing, submitListing } from '../services/listings/submitListing
 import { withdrawListing } from '../services/listings/withdrawListing';
 import { markThreadRead } from '../services/messaging/markThreadRead';
 import { openThread } from '../services/messaging/openThread';
+import { updateVisit } from '../services/messaging/visits';
 import { declineOrder, recordFindings } from '../services/reports/reportDesk';
 import { getReportOffer, submitReceipt } from '../services/reports/submitReceipt';
 import { getReviewContext } from '../services/review/getReviewContext';
@@ -49,6 +50,7 @@ export const CALL_HANDLERS: { [Name in CallName]: Handler<Name> } = {
   decideListing,
   openThread,
   markThreadRead,
+  updateVisit,
   submitFlag,
   resolveFlag,
   confirmAvailability,

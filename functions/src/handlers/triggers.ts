@@ -4,11 +4,13 @@ import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { FUNCTIONS_REGION } from '../../../domain/calls/contract';
 import type { Message } from '../../../domain/messaging/message';
+import type { AlertEvent } from '../helpers/collections';
 import type { Context } from '../helpers/context';
 import { logFailure } from '../helpers/failure';
 import { processMessage } from '../services/messaging/processMessage';
 import { recordRefund } from '../services/reports/purchaseTransitions';
 import { runTasks, SCHEDULED_TASKS } from '../services/scheduledTasks';
+import { sendAlerts } from '../services/sendAlerts';
 
 /** Rethrows without the error's message, which the runtime would log and which may quote a user. */
 async function runBackgroundTask(name: string, task: () => Promise<void>): Promise<void> {
@@ -46,6 +48,11 @@ export const createTriggers = (context: Context): object => ({
       if (notice?.refundedTxnId) await recordRefund(context, notice.refundedTxnId);
       response.sendStatus(notice ? 200 : 403);
     }),
+  ),
+  onListingEventCreated: onDocumentCreated(
+    { ...OPTIONS, document: 'listingEvents/{eventId}', timeoutSeconds: 540 },
+    ({ data }) =>
+      runBackgroundTask('sendAlerts', () => sendAlerts(context, data?.data() as AlertEvent)),
   ),
   onMessageCreated: onDocumentCreated(
     { ...OPTIONS, document: 'threads/{threadId}/messages/{messageId}' },

@@ -13,12 +13,14 @@ import type { Submission } from '../../../domain/listing/submission';
 import type { Block } from '../../../domain/messaging/block';
 import type { Message } from '../../../domain/messaging/message';
 import type { Thread } from '../../../domain/messaging/thread';
+import type { MarketRates } from '../../../domain/pricing/marketRates';
 import type { SellerApplication } from '../../../domain/sellerApplication';
 import type { Millis } from '../../../domain/time';
 import type { TitleFindings } from '../../../domain/titleReport/findings';
 import type { ReportFile, ReportOrder, ReportPurchase } from '../../../domain/titleReport/purchase';
 import type { User } from '../../../domain/user';
 import type { WaterScreening } from '../../../domain/water/screening';
+import type { AlertKind } from '../../../domain/wording/alerts';
 import type { StoredFile, StorePayment } from '../ports';
 
 /** `signInCodes/{keyed hash of the number}` */
@@ -80,6 +82,14 @@ export interface LastReview extends Pick<Review, 'checks' | 'note'> {
   submission: Submission;
 }
 
+/** `listingEvents/{listingId}_{revision}`: creating one triggers its alerts. */
+export interface AlertEvent {
+  id: string;
+  kind: AlertKind;
+  listingId: string;
+  expiresAt: Timestamp;
+}
+
 export interface Collections {
   users: CollectionReference<User<Timestamp>>;
   sellerApplications: CollectionReference<SellerApplication<Timestamp>>;
@@ -99,6 +109,10 @@ export interface Collections {
   getMessages(threadId: string): CollectionReference<Message<Timestamp>>;
   getBlocks(userId: string): CollectionReference<Block>;
   flags: CollectionReference<Flag<Timestamp>>;
+  marketRates: CollectionReference<MarketRates>;
+  listingEvents: CollectionReference<AlertEvent>;
+  /** One for each user who has been alerted to an event. */
+  alertMarkers: CollectionReference<Pick<AlertEvent, 'expiresAt'>>;
   waterLayers: CollectionReference<WaterLayerInfo>;
   waterChunks: CollectionReference<WaterChunk>;
   fingerprints: CollectionReference<Fingerprint>;
@@ -131,6 +145,9 @@ export function collectionsOf(db: Firestore): Collections {
     getMessages: threadId => at(`threads/${threadId}/messages`),
     getBlocks: userId => at(`users/${userId}/blocks`),
     flags: at('flags'),
+    marketRates: at('marketRates'),
+    listingEvents: at('listingEvents'),
+    alertMarkers: at('alertMarkers'),
     waterLayers: at('waterLayers'),
     waterChunks: at('waterChunks'),
     fingerprints: at('fingerprints'),

@@ -4,13 +4,14 @@ import { removeDroppedFiles } from './attachments';
 import { resumeDeletions } from './deletion/deleteAccount';
 import { processUnconfirmedListings } from './listings/availability';
 import { purgeDeletedListings } from './listings/deleteListing';
+import { sendVisitReminders } from './messaging/visits';
 import { advanceOpenPurchases } from './reports/advancePurchase';
 
 type Task = (context: Context) => Promise<void>;
 
 /** Every task is idempotent, and a run that times out is continued by the next. */
 export const SCHEDULED_TASKS = {
-  frequent: [resumeDeletions, advanceOpenPurchases, removeDroppedFiles],
+  frequent: [sendVisitReminders, resumeDeletions, advanceOpenPurchases, removeDroppedFiles],
   daily: [purgeDeletedListings, processUnconfirmedListings],
 } satisfies Record<string, Task[]>;
 

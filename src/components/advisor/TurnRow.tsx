@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toSearchFilters } from '../../../domain/advisor/requestFilters';
 import type { AdvisorTurn } from '../../../domain/advisor/turn';
 import { formatSuggestion } from '../../../domain/wording/advisorReplies';
 import { theme } from '../../constants/theme';
@@ -11,6 +12,7 @@ import Chip from '../kit/Chip';
 import Column from '../kit/Column';
 import RoundButton from '../kit/RoundButton';
 import Row from '../kit/Row';
+import SaveSearchButton from '../search/SaveSearchButton';
 import AdvisedListings from './AdvisedListings';
 
 interface Props {
@@ -72,6 +74,9 @@ export default function TurnRow({
             disabled={!isOnline}
             onPress={() => onAcceptSuggestion(suggestion)}
           />
+        )}
+        {isLatest && (turn.kind === 'matches' || turn.kind === 'noMatch') && (
+          <SaveSearchButton filters={toSearchFilters(turn.state.request)} />
         )}
       </Row>
     </Column>

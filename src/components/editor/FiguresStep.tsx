@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseArea } from '../../../domain/area';
 import { fieldFits, FURNISHINGS } from '../../../domain/listing/details';
+import { parsePrice } from '../../../domain/money';
+import { getExactRate } from '../../../domain/pricing/marketRates';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ListingEditor } from '../../hooks/useListingEditor';
 import { echoArea, echoPrice, echoRupees } from '../../i18n/echoes';
 import FormChoices from '../form/FormChoices';
 import FormText from '../form/FormText';
 import Slab from '../kit/Slab';
+import MarketSlab from '../pricing/MarketSlab';
 import { bhkChoices } from './bhkChoices';
 import LaunchFields from './LaunchFields';
 import OptionalFields from './OptionalFields';
@@ -17,6 +21,9 @@ export default function FiguresStep({ editor }: { editor: ListingEditor }): Reac
   const { details } = editor;
   const { control } = editor.form;
   const isLaunch = fieldFits('builderName', details);
+  const { mode, type, locality } = details;
+  const price = parsePrice(details.price);
+  const areaSqft = parseArea(details.areaSqft);
   const reraLabel = t('listing.fields.reraId');
   return (
     <>
@@ -75,6 +82,13 @@ export default function FiguresStep({ editor }: { editor: ListingEditor }): Reac
         )}
         {isLaunch && <LaunchFields editor={editor} />}
       </Slab>
+      {mode && type && !!locality && (
+        <MarketSlab
+          listingId={editor.attachments.formId}
+          segment={{ mode, type, locality }}
+          rate={price && areaSqft ? getExactRate({ price, areaSqft }) : null}
+        />
+      )}
       <OptionalFields editor={editor} />
     </>
   );

@@ -6,7 +6,7 @@ import type { ChoiceProps } from './choiceProps';
 import Strip from './Strip';
 
 /** Chooses what a list shows. It reaches through the list's padding to the edges of the screen. */
-export default function ChipTabs<Value extends string>({
+export default function ChipTabs<Value extends string | number>({
   label,
   values,
   labelOf,

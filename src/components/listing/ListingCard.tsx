@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { distanceKm } from '../../../domain/geo';
 import type { Listing } from '../../../domain/listing/listing';
 import { localityLabel } from '../../../domain/localities/localities';
-import { wordArea, wordKind, wordKm } from '../../../domain/wording/figures';
+import { getPriceDrop } from '../../../domain/pricing/priceHistory';
+import { wordArea, wordKind, wordKm, wordRupees } from '../../../domain/wording/figures';
 import { theme } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppSelector } from '../../hooks/useStore';
@@ -33,6 +34,8 @@ function ListingCard({ listing }: { listing: Listing }): ReactElement {
       }),
     t(`words.sellerKind.${listing.sellerKind}`),
   ];
+  const priceDrop = getPriceDrop(listing.priceHistory);
+
   return (
     <View testID="listing-card">
       <Tappable
@@ -47,6 +50,13 @@ function ListingCard({ listing }: { listing: Listing }): ReactElement {
         </Cover>
         <Column gap="sm" style={styles.facts}>
           <PriceLine details={listing} />
+          {priceDrop > 0 && (
+            <Pill
+              tone="info"
+              icon="trending-down"
+              label={t('pricing.dropped', { amount: wordRupees(priceDrop, lang) })}
+            />
+          )}
           <Column style={styles.ruled}>
             <Words type="row">
               {wordKind(listing, lang)} ·{' '}

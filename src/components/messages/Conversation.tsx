@@ -20,6 +20,7 @@ import Strip from '../kit/Strip';
 import Tappable from '../kit/Tappable';
 import SnapshotLine from '../listing/SnapshotLine';
 import MessageRow from './MessageRow';
+import VisitBar from './VisitBar';
 
 const OPENERS = ['available', 'visit', 'negotiable'] as const;
 
@@ -55,6 +56,7 @@ export default function Conversation({ thread, isBlocked }: Props): ReactElement
         style={styles.listing}>
         <SnapshotLine listing={thread.listing} note={isGone ? t('listing.gone') : price} />
       </Tappable>
+      {thread.lastMessage && <VisitBar thread={thread} canSchedule={!closedReason && !isGone} />}
       <HistoryList
         history={history}
         items={messages}

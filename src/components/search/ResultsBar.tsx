@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { hasFilters } from '../../../domain/search/filters';
 import { SORT_ORDERS } from '../../../domain/search/sortOrders';
 import { theme } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -8,11 +9,12 @@ import { sortChosen } from '../../store/slices/searchSlice';
 import ActionButton from '../kit/ActionButton';
 import OptionSheet from '../kit/OptionSheet';
 import Row from '../kit/Row';
+import SaveSearchButton from './SaveSearchButton';
 
 export default function ResultsBar(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { sort } = useAppSelector(state => state.search.current);
+  const { sort, filters } = useAppSelector(state => state.search.current);
   const [sorting, setSorting] = useState(false);
   return (
     <Row wrap spread style={styles.bar}>
@@ -22,6 +24,7 @@ export default function ResultsBar(): ReactElement {
         label={t(`search.sorts.${sort}`)}
         onPress={() => setSorting(true)}
       />
+      {hasFilters(filters) && <SaveSearchButton filters={filters} />}
       {sorting && (
         <OptionSheet
           title={t('search.sort')}

@@ -42,6 +42,8 @@ export const common = inEveryLanguage({
     yesterday: 'Yesterday',
     dismiss: 'Dismiss',
     save: 'Save',
+    increase: 'Increase: {{label}}',
+    decrease: 'Decrease: {{label}}',
   },
   hi: {
     back: 'पीछे',
@@ -84,6 +86,8 @@ export const common = inEveryLanguage({
     yesterday: 'कल',
     dismiss: 'हटाएँ',
     save: 'सहेजें',
+    increase: 'बढ़ाएँ: {{label}}',
+    decrease: 'घटाएँ: {{label}}',
   },
   te: {
     back: 'వెనుకకు',
@@ -126,5 +130,7 @@ export const common = inEveryLanguage({
     yesterday: 'నిన్న',
     dismiss: 'తీసివేయండి',
     save: 'సేవ్ చేయండి',
+    increase: 'పెంచండి: {{label}}',
+    decrease: 'తగ్గించండి: {{label}}',
   },
 });

@@ -66,7 +66,7 @@ export const dashboard = inEveryLanguage({
     withdrawReasons: { sold: 'అమ్ముడైంది', let: 'అద్దెకు ఇచ్చాం', other: 'ఇతరం' },
     weekViews: '7 రోజుల వీక్షణలు',
     allViews: 'మొత్తం వీక్షణలు: {{total}}',
-    enquiries: 'విచారణలు: {{total}}',
+    enquiries: 'ఎంక్వైరీలు: {{total}}',
     unsentEdit: 'ఇంకా పంపని మార్పులు ఉన్నాయి. పూర్తి చేయడానికి మార్చండి నొక్కండి.',
     discardEdit: 'మార్పులు వదిలేయండి',
     relist: 'మళ్లీ లిస్ట్ చేయండి',

@@ -73,6 +73,8 @@ export const listing = inEveryLanguage({
     openMaps: 'Open in Maps',
     noMapsApp: 'This phone has no maps app.',
     confirmed: 'Confirmed available {{when}}',
+    share: 'Share',
+    openInApp: 'Open it in Pakka:',
   },
   hi: {
     title: 'प्रॉपर्टी',
@@ -145,6 +147,8 @@ export const listing = inEveryLanguage({
     openMaps: 'मैप में खोलें',
     noMapsApp: 'इस फ़ोन में मैप ऐप नहीं है।',
     confirmed: 'उपलब्धता की पुष्टि: {{when}}',
+    share: 'शेयर करें',
+    openInApp: 'Pakka में खोलें:',
   },
   te: {
     title: 'ఆస్తి',
@@ -216,5 +220,7 @@ export const listing = inEveryLanguage({
     openMaps: 'మ్యాప్‌లో తెరవండి',
     noMapsApp: 'ఈ ఫోన్‌లో మ్యాప్ యాప్ లేదు.',
     confirmed: 'లభ్యత నిర్ధారణ: {{when}}',
+    share: 'షేర్ చేయండి',
+    openInApp: 'Pakkaలో తెరవండి:',
   },
 });

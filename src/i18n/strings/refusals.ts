@@ -45,6 +45,8 @@ export const refusals = inEveryLanguage({
     receiptInvalid: 'That payment could not be verified for this account.',
     receiptUnsent:
       'You have paid, but Pakka could not record it yet. It will when you next open the app online, with no second charge.',
+    visitTimeInvalid: 'Choose a time in the next two weeks.',
+    savedSearchLimit: 'You have 20 saved searches. Delete one in Profile to save another.',
   },
   hi: {
     unreachable: 'पक्का से संपर्क नहीं हो सका। इंटरनेट जाँचकर फिर कोशिश करें।',
@@ -89,6 +91,8 @@ export const refusals = inEveryLanguage({
     receiptInvalid: 'इस खाते के लिए उस भुगतान की पुष्टि नहीं हुई।',
     receiptUnsent:
       'भुगतान हो गया, पर Pakka में अभी दर्ज नहीं हुआ। अगली बार ऐप ऑनलाइन खोलने पर दर्ज होगा, दोबारा पैसा नहीं कटेगा।',
+    visitTimeInvalid: 'अगले दो हफ़्तों का कोई समय चुनें।',
+    savedSearchLimit: 'आपकी 20 खोजें सहेजी हैं। नई के लिए प्रोफ़ाइल से एक हटाएँ।',
   },
   te: {
     unreachable: 'పక్కాకు కనెక్ట్ కాలేకపోయాం. ఇంటర్నెట్ చూసి మళ్లీ ప్రయత్నించండి.',
@@ -133,5 +137,7 @@ export const refusals = inEveryLanguage({
     receiptInvalid: 'ఈ ఖాతాకు ఆ చెల్లింపును నిర్ధారించలేకపోయాం.',
     receiptUnsent:
       'చెల్లింపు జరిగింది, కానీ Pakkaలో ఇంకా నమోదు కాలేదు. ఈసారి ఆన్‌లైన్‌లో యాప్ తెరిచినప్పుడు నమోదవుతుంది, మళ్లీ డబ్బు కట్ కాదు.',
+    visitTimeInvalid: 'వచ్చే రెండు వారాల్లో ఒక సమయం ఎంచుకోండి.',
+    savedSearchLimit: '20 శోధనలు సేవ్ అయ్యాయి. కొత్తదానికి ప్రొఫైల్‌లో ఒకటి తొలగించండి.',
   },
 });

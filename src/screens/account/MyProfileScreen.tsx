@@ -36,6 +36,11 @@ export default function MyProfileScreen(): ReactElement {
       </Slab>
       <Slab gap="lg">
         <MenuRow
+          icon="notifications-outline"
+          label={t('savedSearches.title')}
+          onPress={() => navigation.navigate('SavedSearches')}
+        />
+        <MenuRow
           icon="document-text-outline"
           label={t('report.myReports')}
           onPress={() => navigation.navigate('MyReports')}

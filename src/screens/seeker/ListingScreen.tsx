@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getExactRate } from '../../../domain/pricing/marketRates';
 import { wordKind } from '../../../domain/wording/figures';
 import AgeNotice from '../../components/kit/AgeNotice';
 import NotLoaded from '../../components/kit/NotLoaded';
@@ -15,8 +16,13 @@ import Headline from '../../components/listing/Headline';
 import Heart from '../../components/listing/Heart';
 import MapSlab from '../../components/listing/MapSlab';
 import SellerSlab from '../../components/listing/SellerSlab';
+import ShareButton from '../../components/listing/ShareButton';
 import StatusPill from '../../components/listing/StatusPill';
 import MessageSellerButton from '../../components/messages/MessageSellerButton';
+import CostSlab from '../../components/pricing/CostSlab';
+import EmiSlab from '../../components/pricing/EmiSlab';
+import MarketSlab from '../../components/pricing/MarketSlab';
+import PriceHistorySlab from '../../components/pricing/PriceHistorySlab';
 import { useProfile } from '../../contexts/ProfileContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useListing } from '../../hooks/useListing';
@@ -54,7 +60,14 @@ export default function ListingScreen({ route }: ScreenProps<'Listing'>): ReactE
   return (
     <Page
       title={wordKind(listing, lang)}
-      action={isLive && <Heart listing={listing} />}
+      action={
+        isLive && (
+          <>
+            <ShareButton listing={listing} />
+            <Heart listing={listing} />
+          </>
+        )
+      }
       footer={isLive && actions}>
       <Scroller>
         <AgeNotice query={query} at={at} />
@@ -63,6 +76,10 @@ export default function ListingScreen({ route }: ScreenProps<'Listing'>): ReactE
         <Headline details={listing} />
         <ChecksSlab listing={listing} />
         <DetailsSlab details={listing} />
+        <MarketSlab listingId={listingId} segment={listing} rate={getExactRate(listing)} />
+        <PriceHistorySlab history={listing.priceHistory} />
+        <CostSlab listing={listing} />
+        {listing.mode === 'sale' && <EmiSlab price={listing.price} />}
         <MapSlab listing={listing} />
         <SellerSlab listing={listing} />
       </Scroller>

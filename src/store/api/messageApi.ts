@@ -13,6 +13,7 @@ export const {
   useBlocksQuery,
   useSetBlockMutation,
   useSubmitFlagMutation,
+  useUpdateVisitMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     inbox: build.query<Thread[], InboxKey>(
@@ -41,6 +42,7 @@ export const {
           }),
       ),
     }),
+    updateVisit: build.mutation({ queryFn: calling('updateVisit') }),
     submitFlag: build.mutation({ queryFn: calling('submitFlag') }),
   }),
 });

@@ -1,9 +1,10 @@
 import type { Listing } from '../../../domain/listing/listing';
+import type { MarketRates } from '../../../domain/pricing/marketRates';
 import type { Page } from '../../../domain/queries/querySpec';
 import type { Search } from '../../../domain/queries/searchQueries';
 import { searchPage } from '../../../domain/search/searchPage';
 import { cursorAt, type SearchCursor } from '../../../domain/search/sortOrders';
-import { readQuery } from '../../services/documents';
+import { readDocument, readQuery } from '../../services/documents';
 import { readListing, readLiveListings } from '../../services/listings';
 import { api } from './api';
 import { calling, pagedBy, reading } from './endpointKinds';
@@ -21,6 +22,12 @@ export const searchApi = api.injectEndpoints({
       queryFn: reading(({ firebase }, ids: string[]) => readLiveListings(firebase, ids)),
       keepUnusedDataFor: 0,
     }),
+    marketRates: build.query({
+      queryFn: reading(({ firebase }, marketKey: string) =>
+        readDocument<MarketRates>(firebase, `marketRates/${marketKey}`),
+      ),
+      providesTags: ['Listings'],
+    }),
     countView: build.mutation({ queryFn: calling('countView') }),
     listing: build.query({
       queryFn: reading(({ firebase }, id: string) => readListing(firebase, id)),
@@ -34,4 +41,5 @@ export const {
   useListingQuery,
   useLiveListingsQuery,
   useCountViewMutation,
+  useMarketRatesQuery,
 } = searchApi;

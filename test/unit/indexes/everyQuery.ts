@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { MAX_PHOTOS } from '../../../domain/listing/submission';
 import { LOCALITIES } from '../../../domain/localities/localities';
 import { BHK_BANDS } from '../../../domain/search/filters';
+import { keysOfListing } from '../../../domain/search/searchKeys';
 import { SORT_ORDERS } from '../../../domain/search/sortOrders';
 
 const FOLDER = join(__dirname, '../../../domain/queries');
@@ -37,6 +38,20 @@ const ARGUMENTS = {
   buildFingerprintQuery: [
     ['propertyHashes', ['hash']],
     ['photoHashes', Array(MAX_PHOTOS).fill('hash')],
+  ],
+  buildMatchingSearchesQuery: [
+    [
+      {
+        price: 1,
+        searchKeys: keysOfListing({
+          mode: 'sale',
+          type: 'villa',
+          locality: 'Kokapet',
+          bhk: 4,
+          isNewLaunch: true,
+        }),
+      },
+    ],
   ],
   partsOfListing: [
     ['media', {}],

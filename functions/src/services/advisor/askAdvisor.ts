@@ -8,7 +8,6 @@ import {
 } from '../../../../domain/advisor/turn';
 import { applyTurn } from '../../../../domain/advisor/understandRequest';
 import type { CallInput } from '../../../../domain/calls/contract';
-import type { Listing } from '../../../../domain/listing/listing';
 import { buildAdvisorTurnsQuery } from '../../../../domain/queries/advisorQueries';
 import { buildQuery, readEntities, readRows } from '../../helpers/buildQuery';
 import type { Context } from '../../helpers/context';
@@ -51,7 +50,7 @@ export async function askAdvisor(
   const previousState =
     (isCorrection ? lastUserTurn : lastReply)?.state ?? createAdvisorState(user.lang);
   const { reply, state } = await answerRequest(
-    spec => readEntities<Listing>(context, spec),
+    spec => readEntities(context, spec),
     applyInput(previousState, input, lastReply),
   );
   const common = { userId: user.id, lang: state.request.lang };

@@ -33,6 +33,8 @@ async function anonymizeThread(
   await threadRef.update({
     [`names.${getParty(thread, userId)}`]: null,
     visibleTo: FieldValue.arrayRemove(userId),
+    visit: null,
+    visitReminderAt: null,
     ...(previewed && { 'lastMessage.text': createPreview(maskPhoneNumbers(previewed.text)) }),
   });
 }

@@ -15,6 +15,7 @@ import { readRows } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
 import { writeInBatches } from '../../helpers/writeInBatches';
 import { changeUser, type Member } from '../accounts';
+import { removeMarketRate } from '../listings/marketRates';
 import { writeWithdrawal } from '../listings/writeWithdrawal';
 import { notifyUser } from '../notifications';
 
@@ -57,6 +58,7 @@ const takeDownListing: Resolver = async (context, { listingId }, decision) => {
       { ...decision, action: 'listingTakenDown', subjectId: listingId },
       now,
     );
+    removeMarketRate(context, transaction, listing);
     return listing;
   });
   if (takenDown)

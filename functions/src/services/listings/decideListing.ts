@@ -1,6 +1,6 @@
 import type { CallInput, CallResult } from '../../../../domain/calls/contract';
 import { statusAfter, TRANSITIONS } from '../../../../domain/listing/lifecycle';
-import { judge } from '../../../../domain/listing/review';
+import { getProblemField, judge } from '../../../../domain/listing/review';
 import { Refusal } from '../../../../domain/refusal';
 import { createReviewNotification } from '../../../../domain/wording/notifications';
 import { describeRejection } from '../../../../domain/wording/rejection';
@@ -10,6 +10,7 @@ import type { Member } from '../accounts';
 import { notifyUser } from '../notifications';
 import { readParts, submissionOf } from './listingParts';
 import { requireReviewable } from './requireReviewable';
+import { writePublication } from './writePublication';
 
 export async function decideListing(
   context: Context,
@@ -23,7 +24,7 @@ export async function decideListing(
 
     const judgement = judge(review, listing);
     if ('problem' in judgement) {
-      const field = judgement.problem === 'reasonNeeded' ? 'note' : 'checks.reraStatus';
+      const field = getProblemField(judgement.problem);
       throw new Refusal('invalid', { field, problem: judgement.problem });
     }
     const rejection = judgement.value;
@@ -59,7 +60,7 @@ export async function decideListing(
       checks,
       rejection,
       rejectReason,
-      publishedAt: listing.publishedAt ?? (rejection ? null : now),
+      ...(!rejection && writePublication(context, transaction, listing, now)),
       updatedAt: now,
     });
     transaction.set(verifications.doc(`${listingId}_${revision}`), {

@@ -14,12 +14,14 @@ import { createFingerprint } from '../review/fingerprint';
 import { screenPin } from '../water/waterLayers';
 import { wasDeleted } from './deleteListing';
 import { fileUses, readParts, submissionOf, withSortedPapers, writeParts } from './listingParts';
+import { removeMarketRate } from './marketRates';
 
 const NEVER_SUBMITTED = {
   revision: 0,
   viewCount: 0,
   dailyViews: {},
   enquiryCount: 0,
+  priceHistory: [],
   publishedAt: null,
   deletedAt: null,
 };
@@ -101,6 +103,7 @@ export async function submitListing(
       updatedAt: now,
     };
     transaction.set(ref, listing);
+    if (earlier && !keepsStatus) removeMarketRate(context, transaction, earlier);
     const photoHashes = submission.media
       .filter(({ kind }) => kind === 'photo')
       .map(({ storagePath }) => factsOf(storagePath).sha256);

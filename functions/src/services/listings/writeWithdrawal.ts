@@ -1,13 +1,8 @@
-import type { DocumentData, DocumentReference, Timestamp } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 import { TRANSITIONS } from '../../../../domain/listing/lifecycle';
 import type { Listing } from '../../../../domain/listing/listing';
 import { timestampNow, type Context } from '../../helpers/context';
-
-/** A transaction or a batch. */
-export interface Writer {
-  update(ref: DocumentReference, data: DocumentData): unknown;
-  set(ref: DocumentReference, data: DocumentData, options: { merge: true }): unknown;
-}
+import { removeMarketRate, type Writer } from './marketRates';
 
 export function writeWithdrawal(
   context: Context,
@@ -15,6 +10,7 @@ export function writeWithdrawal(
   listing: Listing<Timestamp>,
   fields: Partial<Listing<Timestamp>>,
 ): void {
+  removeMarketRate(context, writer, listing);
   writer.update(context.collections.listings.doc(listing.id), {
     ...fields,
     status: TRANSITIONS.withdraw.to,

@@ -53,6 +53,8 @@ export async function openThread(
       lastMessage: null,
       lastMessageAt: null,
       unreadCounts: { buyer: 0, seller: 0 },
+      visit: null,
+      visitReminderAt: null,
     });
   });
   return { threadId: threadRef.id };

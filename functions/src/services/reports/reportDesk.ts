@@ -14,6 +14,7 @@ import { readRows } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
 import { processEach } from '../../helpers/processEach';
 import type { Member } from '../accounts';
+import { removeMarketRate } from '../listings/marketRates';
 import { requireReviewable } from '../listings/requireReviewable';
 import { createNextRevision } from '../listings/submitListing';
 import { notifyUser } from '../notifications';
@@ -58,6 +59,7 @@ function storeFindings(
       ...createNextRevision(listing, now),
       updatedAt: now,
     });
+    removeMarketRate(context, transaction, listing);
     return listing;
   });
 }

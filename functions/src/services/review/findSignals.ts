@@ -1,6 +1,12 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Listing } from '../../../../domain/listing/listing';
 import type { Signal, SignalKind } from '../../../../domain/listing/reviewContext';
+import {
+  getExactRate,
+  getMarketKey,
+  isOutlierRate,
+  summarizeRates,
+} from '../../../../domain/pricing/marketRates';
 import { buildFingerprintQuery } from '../../../../domain/queries/reviewQueries';
 import { TITLE_CHECKS } from '../../../../domain/titleReport/checks';
 import { buildQuery, countRows, readRows } from '../../helpers/buildQuery';
@@ -36,6 +42,16 @@ const SIGNAL_FINDERS: Record<SignalKind, SignalFinder> = {
     const stored = (await collections.titleFindings.doc(id).get()).data();
     return toCountSignal(
       TITLE_CHECKS.filter(check => stored?.findings[check].result === 'serious').length,
+    );
+  },
+  async priceOutlier({ collections }, listing) {
+    const summary = summarizeRates(
+      (await collections.marketRates.doc(getMarketKey(listing)).get()).data(),
+      listing.id,
+    );
+    const rate = getExactRate(listing);
+    return toCountSignal(
+      summary && isOutlierRate(rate, summary) ? Math.ceil((100 * rate) / summary.median) : 0,
     );
   },
   sameProperty: createDuplicateFinder('propertyHashes'),

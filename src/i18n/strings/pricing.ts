@@ -1,0 +1,88 @@
+import { inEveryLanguage } from '../../../domain/language';
+
+export const pricing = inEveryLanguage({
+  en: {
+    fair: 'Is the price fair?',
+    basis:
+      'From the asking prices of {{total}} similar live listings in {{locality}}, not from deals.',
+    typical: 'Typical: {{range}}',
+    thisListing: '▼ This listing: {{rate}}',
+    positions: {
+      below: 'Below the typical range',
+      within: 'Within the typical range',
+      above: 'Above the typical range',
+    },
+    history: 'Price history',
+    dropped: 'Price cut by {{amount}}',
+    costTitles: { sale: 'What will it really cost?', rent: 'The cost of moving in' },
+    costNotes: {
+      sale: 'The rates are estimates. Brokerage, legal fees and builders’ extras are not included.',
+      rent: 'From what the seller has stated. Ask about any other deposit, maintenance and brokerage.',
+    },
+    costs: {
+      price: 'Price',
+      registration: 'Registration, about {{registration}}%',
+      gst: 'GST, about {{gst}}%',
+      firstRent: 'First month’s rent',
+      deposit: 'Deposit',
+    },
+    total: 'Total',
+    emi: 'Monthly EMI',
+    loan: 'An estimate, on a loan of {{amount}}',
+    terms: {
+      downPaymentPercent: 'Down payment',
+      annualRatePercent: 'Interest a year',
+      years: 'Years',
+    },
+  },
+  hi: {
+    fair: 'क्या दाम ठीक है?',
+    basis: '{{locality}} की {{total}} मिलती-जुलती लाइव लिस्टिंग के माँगे दामों से, सौदों से नहीं।',
+    typical: 'आम दायरा: {{range}}',
+    thisListing: '▼ यह लिस्टिंग: {{rate}}',
+    positions: { below: 'आम दायरे से कम', within: 'आम दायरे में', above: 'आम दायरे से ज़्यादा' },
+    history: 'दाम का इतिहास',
+    dropped: 'दाम {{amount}} घटा',
+    costTitles: { sale: 'असल ख़र्च कितना होगा?', rent: 'रहने आने का ख़र्च' },
+    costNotes: {
+      sale: 'दरें अनुमानित हैं। दलाली, वकील की फ़ीस और बिल्डर के अन्य शुल्क शामिल नहीं।',
+      rent: 'विक्रेता की दी जानकारी से। अन्य जमा, मेंटेनेंस और दलाली के बारे में पूछें।',
+    },
+    costs: {
+      price: 'दाम',
+      registration: 'रजिस्ट्री, लगभग {{registration}}%',
+      gst: 'GST, लगभग {{gst}}%',
+      firstRent: 'पहले महीने का किराया',
+      deposit: 'जमा राशि',
+    },
+    total: 'कुल',
+    emi: 'मासिक EMI',
+    loan: '{{amount}} के लोन पर अनुमान',
+    terms: { downPaymentPercent: 'डाउन पेमेंट', annualRatePercent: 'सालाना ब्याज', years: 'साल' },
+  },
+  te: {
+    fair: 'ధర సరైనదేనా?',
+    basis: '{{locality}} ప్రాంతంలో ఇలాంటి {{total}} లైవ్ లిస్టింగ్‌లు అడిగే ధరల ఆధారంగా. ఇవి అమ్ముడైన ధరలు కావు.',
+    typical: 'సాధారణంగా: {{range}}',
+    thisListing: '▼ ఈ లిస్టింగ్: {{rate}}',
+    positions: { below: 'సాధారణం కంటే తక్కువ', within: 'సాధారణ శ్రేణిలోనే', above: 'సాధారణం కంటే ఎక్కువ' },
+    history: 'ధర చరిత్ర',
+    dropped: 'ధర {{amount}} తగ్గింది',
+    costTitles: { sale: 'నిజంగా ఎంత ఖర్చవుతుంది?', rent: 'ఇంట్లో చేరడానికి ఖర్చు' },
+    costNotes: {
+      sale: 'రేట్లు అంచనాలు. బ్రోకరేజ్, న్యాయ రుసుములు, బిల్డర్ అదనపు ఛార్జీలు కలపలేదు.',
+      rent: 'విక్రేత చెప్పిన దాని ప్రకారం. ఇతర డిపాజిట్, మెయింటెనెన్స్, బ్రోకరేజ్ గురించి అడగండి.',
+    },
+    costs: {
+      price: 'ధర',
+      registration: 'రిజిస్ట్రేషన్, సుమారు {{registration}}%',
+      gst: 'GST, సుమారు {{gst}}%',
+      firstRent: 'మొదటి నెల అద్దె',
+      deposit: 'డిపాజిట్',
+    },
+    total: 'మొత్తం',
+    emi: 'నెలవారీ EMI',
+    loan: '{{amount}} రుణంపై అంచనా',
+    terms: { downPaymentPercent: 'డౌన్ పేమెంట్', annualRatePercent: 'వార్షిక వడ్డీ', years: 'సంవత్సరాలు' },
+  },
+});
