@@ -54,6 +54,7 @@ module.exports = {
     onNode('unit'),
     onNode('rules'),
     onNode('functions'),
+    onNode('load'),
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',

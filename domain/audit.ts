@@ -30,6 +30,8 @@ export interface AuditEntry<Time = Millis> {
   actorId: string;
   /** The listing or the user that the decision is about. */
   subjectId: string;
+  /** Set if the subject is a listing, since the entry outlives it. */
+  sellerId?: string;
   note: string;
   createdAt: Time;
 }

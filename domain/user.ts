@@ -6,7 +6,6 @@ export type Role = 'seeker' | 'seller' | 'reviewer';
 
 /** The roles that people choose for themselves. A seller is also a seeker. */
 export const CHOSEN_ROLES = ['seeker', 'seller'] as const;
-export type ChosenRole = (typeof CHOSEN_ROLES)[number];
 
 export const SELLER_KINDS = ['owner', 'agent', 'builder'] as const;
 export type SellerKind = (typeof SELLER_KINDS)[number];

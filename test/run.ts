@@ -14,12 +14,13 @@ const LAYERS = [
     needs: 'functions',
     command: 'jest --selectProjects functions --maxWorkers=3',
   },
+  { name: 'load', needs: 'functions', command: 'jest --selectProjects load --runInBand' },
   { name: 'e2e', needs: 'preview', command: 'playwright test' },
 ] as const;
 
 runCommand(async () => {
   const [chosen, ...args] = process.argv.slice(2);
-  const layers = LAYERS.filter(({ name }) => !chosen || name === chosen);
+  const layers = LAYERS.filter(({ name }) => (chosen ? name === chosen : name !== 'load'));
   if (layers.length === 0) {
     throw new SetupError(`Give arguments to one layer, as in: npm run test:functions -- ${chosen}`);
   }

@@ -22,19 +22,26 @@ const COSTS = {
   anywhere: 6,
 };
 
+interface Candidate {
+  change: Suggestion;
+  cost: number;
+}
+
 interface Relaxation {
   /** The filters to search with in place of the request's. */
   probe: Partial<SearchFilters>;
   sampleSize?: number;
-  evaluate: (listing: Listing) => { change: Suggestion; cost: number };
+  /** A smaller change within this one, which can match only if this one does. */
+  narrower?: Relaxation;
+  evaluate: (listing: Listing) => Candidate;
 }
 
 function listRelaxations(filters: SearchFilters): Relaxation[] {
   const { minPrice, maxPrice, bhk, types, localities, launchesOnly } = filters;
   const origin = localityByName(localities[0] ?? '');
   const relaxations: Relaxation[] = [];
-  const addRemoval = (change: Suggestion, cost: number): void => {
-    relaxations.push({ probe: change, evaluate: () => ({ change, cost }) });
+  const addRemoval = (change: Suggestion, cost: number, narrower?: Relaxation): void => {
+    relaxations.push({ probe: change, narrower, evaluate: () => ({ change, cost }) });
   };
   const addBudgetRise = (budget: number, otherChange: Suggestion, otherCost: number): void => {
     relaxations.push({
@@ -50,9 +57,8 @@ function listRelaxations(filters: SearchFilters): Relaxation[] {
   if (launchesOnly) addRemoval({ launchesOnly: false }, COSTS.resale);
   if (maxPrice) addBudgetRise(maxPrice, {}, 0);
   if (origin) {
-    addRemoval({ localities: [] }, COSTS.anywhere);
     if (maxPrice) addBudgetRise(maxPrice, { localities: [] }, COSTS.anywhere);
-    relaxations.push({
+    addRemoval({ localities: [] }, COSTS.anywhere, {
       probe: { localities: nearestLocalities(origin, MAX_LOCALITIES).map(({ name }) => name) },
       sampleSize: NEARBY_SAMPLE_SIZE,
       evaluate: listing => ({
@@ -84,12 +90,19 @@ export async function findSuggestion(
   findListings: ListingFinder,
   filters: SearchFilters,
 ): Promise<Suggestion | null> {
-  const candidates = await Promise.all(
-    listRelaxations(filters).map(async ({ probe, sampleSize = 1, evaluate }) =>
-      (await findListings({ filters: { ...filters, ...probe }, sort: 'priceLow' }, sampleSize)).map(
-        evaluate,
-      ),
-    ),
-  );
+  const findCandidates = async ({
+    probe,
+    sampleSize = 1,
+    narrower,
+    evaluate,
+  }: Relaxation): Promise<Candidate[]> => {
+    const listings = await findListings(
+      { filters: { ...filters, ...probe }, sort: 'priceLow' },
+      sampleSize,
+    );
+    const narrowed = narrower && listings.length > 0 ? await findCandidates(narrower) : [];
+    return [...listings.map(evaluate), ...narrowed];
+  };
+  const candidates = await Promise.all(listRelaxations(filters).map(findCandidates));
   return candidates.flat().sort((a, b) => a.cost - b.cost)[0]?.change ?? null;
 }

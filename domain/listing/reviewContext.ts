@@ -1,5 +1,5 @@
 import type { CheckedPart } from './lifecycle';
-import type { Review } from './review';
+import type { Checks } from './review';
 import type { Submission } from './submission';
 
 export type SignalKind =
@@ -20,8 +20,9 @@ export interface Signal {
   listingIds: string[];
 }
 
-export interface PreviousReview
-  extends Pick<Review, 'checks' | 'note'>, Pick<Submission, 'details' | 'ownership'> {
+export interface PreviousReview extends Pick<Submission, 'details' | 'ownership'> {
+  checks: Partial<Checks>;
+  note: string;
   changedParts: CheckedPart[];
 }
 

@@ -2,6 +2,7 @@ import type { ReportOffer } from '../../domain/calls/reportCalls';
 import { Refusal } from '../../domain/refusal';
 import { callServer } from './callServer';
 import { withDeadline } from './deadline';
+import { factsOf } from './refusals';
 import type { Services } from './services';
 import type { Billing, PaymentOutcome } from './vendors';
 
@@ -16,10 +17,16 @@ async function redeemReceipt(services: Services, receipt: string): Promise<void>
   await requireBilling(services).finish(receipt);
 }
 
-/** Redeems payments that settled late or were interrupted. Never rejects. */
-export async function recoverPayments(services: Services): Promise<void> {
+/** Redeems payments that settled late or were interrupted. Resolves to whether one is still unrecorded. */
+export async function recoverPayments(services: Services): Promise<boolean> {
   const receipts = (await services.vendors.billing?.unfinished().catch(() => [])) ?? [];
-  await Promise.allSettled(receipts.map(receipt => redeemReceipt(services, receipt)));
+  const results = await Promise.allSettled(
+    receipts.map(receipt => redeemReceipt(services, receipt)),
+  );
+  // An invalid receipt belongs to another user of this phone.
+  return results.some(
+    result => result.status === 'rejected' && factsOf(result.reason).code !== 'receiptInvalid',
+  );
 }
 
 export async function readPricedOffer(
@@ -38,7 +45,8 @@ export async function buyReport(
   services: Services,
   listingId: string,
 ): Promise<PaymentOutcome['status']> {
-  await withDeadline(recoverPayments(services));
+  const hasUnrecordedPayment = await withDeadline(recoverPayments(services));
+  if (hasUnrecordedPayment) throw new Refusal('receiptUnsent');
   const { accountToken, isAlreadyBought } = await callServer(services.firebase, 'getReportOffer', {
     listingId,
   });

@@ -22,7 +22,7 @@ export interface MediaStore {
 export interface PushService {
   /** Asks for permission if needed. Resolves to this device's token, or null if it is denied. */
   register(): Promise<string | null>;
-  /** Invalidates the token, so that no push for this user reaches the phone's next one. */
+  /** Invalidates the token, so that no push for this user reaches the phone's next one. Safe to repeat. */
   unregister(): Promise<void>;
   /**
    * Calls `listener` for a push that arrives while the app is open, and with `wasTapped` for a

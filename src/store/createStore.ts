@@ -5,13 +5,20 @@ import { api } from './api/api';
 import { saveDrafts } from './effects/drafts';
 import { sendLanguageToProfile } from './effects/language';
 import { runOutbox } from './effects/outbox';
+import { unregisterPushWhileSignedOut } from './effects/push';
 import { runUploadQueue } from './effects/uploadQueue';
 import { PERSISTED, rootReducer, type RootState } from './rootReducer';
 import type { AppDispatch } from './storeTypes';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-const EFFECTS = [runOutbox, runUploadQueue, saveDrafts, sendLanguageToProfile];
+const EFFECTS = [
+  runOutbox,
+  runUploadQueue,
+  saveDrafts,
+  sendLanguageToProfile,
+  unregisterPushWhileSignedOut,
+];
 
 export function createStore(services: Services): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });

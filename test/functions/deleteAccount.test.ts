@@ -1,3 +1,4 @@
+import { createAccountToken } from '../../functions/src/helpers/accountToken';
 import { writeInBatches } from '../../functions/src/helpers/writeInBatches';
 import { resumeDeletions } from '../../functions/src/services/deletion/deleteAccount';
 import { refusalOf, testBackend } from '../support/backend';
@@ -8,7 +9,7 @@ import { injectCommitFailures } from '../support/injectFailure';
 
 const backend = testBackend();
 const { addUser, billing, call, collections, media, read, readAll } = backend;
-const { liveListing } = listingSteps(backend);
+const { liveListing, pendingListing, decide } = listingSteps(backend);
 
 const requestDeletion = user => call('deleteAccount', { confirmation: 'DELETE' }, user);
 
@@ -103,3 +104,22 @@ test('an interrupted deletion of 500 listings and 10,000 messages finishes by it
   expect(await readAll(messages.path, { text: '9876543210' })).toEqual([]);
   expect(await read(`users/${seller.id}`)).toBeUndefined();
 }, 90_000);
+
+test('a payment that settles after the deletion is refunded', async () => {
+  const [{ input }, user] = [await liveListing(), await addUser()];
+  const receipt = billing.createPayment(createAccountToken(user.id, input.listingId));
+  await requestDeletion(user);
+  await call('submitReceipt', { receipt }, await addUser());
+  expect(billing.isRefunded(receipt)).toBe(true);
+});
+
+test("a reviewer's note on a listing that was deleted earlier is erased", async () => {
+  const { seller, input } = await pendingListing();
+  await decide(await backend.addReviewer(), input, {
+    verdict: 'reject',
+    note: 'Meera is not the owner.',
+  });
+  await call('deleteListing', { listingId: input.listingId }, seller);
+  await requestDeletion(seller);
+  expect(await readAll('auditLog', { subjectId: input.listingId })).toMatchObject([{ note: '' }]);
+});

@@ -5,18 +5,17 @@ const backend = testBackend();
 const { addUser, addReviewer, call, readAll } = backend;
 const { liveListing } = listingSteps(backend);
 
+async function flagListing(subjectId, reporter) {
+  await call('submitFlag', { kind: 'listing', subjectId, reason: 'fraud', note: '' }, reporter);
+  return (await readAll('flags', { subjectId }))[0].id;
+}
+
 async function flagAndResolve(action, { reporter, reviewer } = {}) {
   const listing = await liveListing();
-  const subjectId = listing.input.listingId;
-  await call(
-    'submitFlag',
-    { kind: 'listing', subjectId, reason: 'fraud', note: '' },
-    reporter ?? (await addUser()),
-  );
-  const [flag] = await readAll('flags', { subjectId });
+  const flagId = await flagListing(listing.input.listingId, reporter ?? (await addUser()));
   await call(
     'resolveFlag',
-    { flagId: flag.id, action, reason: 'Checked' },
+    { flagId, action, reason: 'Checked' },
     reviewer ?? (await addReviewer()),
   );
   return listing;
@@ -44,4 +43,12 @@ test('a reviewer cannot resolve their own report', async () => {
   expect(await refusalOf(flagAndResolve('takeDown', { reporter: reviewer, reviewer }))).toEqual({
     code: 'ownCase',
   });
+});
+
+test('a listing that was edited after its report is still taken down', async () => {
+  const { seller, input, stored } = await liveListing();
+  const flagId = await flagListing(input.listingId, await addUser());
+  await call('submitListing', { ...input, details: { ...input.details, price: 1_00_000 } }, seller);
+  await call('resolveFlag', { flagId, action: 'takeDown', reason: 'Fraud' }, await addReviewer());
+  expect((await stored()).status).toBe('rejected');
 });

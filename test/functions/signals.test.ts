@@ -71,9 +71,11 @@ test('an owner with four listings is signalled', async () => {
   expect(await findSignal(input, 'manyListings')).toMatchObject({ count: 4 });
 });
 
-test('an earlier rejection is signalled', async () => {
+test('an earlier rejection is signalled, even after that listing is deleted', async () => {
   const { seller, input } = await pendingListing();
   await decide(await addReviewer(), input, { verdict: 'reject', stockReasons: ['duplicate'] });
-  await call('submitListing', input, seller);
-  expect(await findSignal(input, 'earlierRejections')).toMatchObject({ count: 1 });
+  await call('deleteListing', { listingId: input.listingId }, seller);
+  const repost = submissionBy(seller);
+  await call('submitListing', repost, seller);
+  expect(await findSignal(repost, 'earlierRejections')).toMatchObject({ count: 1 });
 });

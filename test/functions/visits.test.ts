@@ -33,6 +33,10 @@ test('both parties are reminded once, two hours before', async () => {
 });
 
 test.each([
+  [
+    'the listing is withdrawn',
+    ({ listingId, seller }) => call('withdrawListing', { listingId, reason: 'sold' }, seller),
+  ],
   ['the visit is cancelled', visit => visit.sendCommand('cancel', visit.buyer)],
   [
     'a party deletes their account',

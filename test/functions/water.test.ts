@@ -57,3 +57,27 @@ test('an interrupted import leaves the old layer in use', async () => {
   restoreCommits();
   expect((await submitPin(PIN)).name).toBe('First');
 });
+
+test('an earlier water check is not offered again once the screening result changes', async () => {
+  const [{ seller, input }, reviewer] = [
+    await pendingListing({ pin: PIN }),
+    await backend.addReviewer(),
+  ];
+  await decide(reviewer, input, { note: 'Outside the notified buffer.' });
+  await replaceWaterLayer(
+    backend,
+    createCityLayer([createLakeNear(PIN, -20, 300, 'Larger')]),
+    SAMPLE_WATER_SOURCE,
+  );
+  await backend.call(
+    'submitListing',
+    { ...input, details: { ...input.details, price: 1_00_000 } },
+    seller,
+  );
+  const { previous } = await backend.call(
+    'getReviewContext',
+    { listingId: input.listingId },
+    reviewer,
+  );
+  expect([previous.checks.waterBodyStatus, previous.note]).toEqual([undefined, '']);
+});

@@ -23,6 +23,6 @@ export function createAccountToken(userId: string, listingId: string): string {
 }
 
 export function parseAccountToken(token: string): { userKey: string; listingKey: string } {
-  const hex = token.toLowerCase().replaceAll('-', '');
+  const hex = token.toLowerCase().replace(/[^\da-f]/g, '');
   return { userKey: hex.slice(0, 12) + hex.slice(13, 16), listingKey: hex.slice(17) };
 }

@@ -31,8 +31,13 @@ export async function isRepeatedDecision(
 }
 
 /** A reviewer's note may name the person that it is about. The decisions themselves stay. */
-export async function eraseAuditNotes(context: Context, subjectId: string): Promise<void> {
-  const { docs } = await context.collections.auditLog.where('subjectId', '==', subjectId).get();
+export async function eraseAuditNotes(context: Context, userId: string): Promise<void> {
+  const results = await Promise.all(
+    ['subjectId', 'sellerId'].map(field =>
+      context.collections.auditLog.where(field, '==', userId).get(),
+    ),
+  );
+  const docs = results.flatMap(result => result.docs);
   await writeInBatches(
     context,
     docs.filter(doc => doc.data().note),

@@ -19,7 +19,7 @@ import type { Millis } from '../../../domain/time';
 import type { TitleFindings } from '../../../domain/titleReport/findings';
 import type { ReportFile, ReportOrder, ReportPurchase } from '../../../domain/titleReport/purchase';
 import type { User } from '../../../domain/user';
-import type { WaterScreening } from '../../../domain/water/screening';
+import type { WaterScreening, WaterZone } from '../../../domain/water/screening';
 import type { AlertKind } from '../../../domain/wording/alerts';
 import type { StoredFile, StorePayment } from '../ports';
 
@@ -80,6 +80,7 @@ export interface Fingerprint {
 /** `lastReviews/{listingId}`: the submission that was last decided, and how. */
 export interface LastReview extends Pick<Review, 'checks' | 'note'> {
   submission: Submission;
+  waterZone: WaterZone | null;
 }
 
 /** `listingEvents/{listingId}_{revision}`: creating one triggers its alerts. */
@@ -99,6 +100,8 @@ export interface Collections {
   ownershipOf(listingId: string): DocumentReference<StoredOwnership>;
   /** An empty document for each listing that was purged. */
   retiredListings: CollectionReference;
+  /** An empty document for the billing key of each deleted account. */
+  retiredBillingKeys: CollectionReference;
   verifications: CollectionReference<Verification<Timestamp>>;
   auditLog: CollectionReference<AuditEntry<Timestamp>>;
   signInCodes: CollectionReference<SignInRecord>;
@@ -135,6 +138,7 @@ export function collectionsOf(db: Firestore): Collections {
     papersOf: listingId => at(`listings/${listingId}/papers`),
     ownershipOf: listingId => at<StoredOwnership>(`listings/${listingId}/private`).doc('ownership'),
     retiredListings: at('retiredListings'),
+    retiredBillingKeys: at('retiredBillingKeys'),
     verifications: at('verifications'),
     auditLog: at('auditLog'),
     signInCodes: at('signInCodes'),

@@ -1,5 +1,6 @@
 import type { Context } from '../helpers/context';
 import { runAllTasks } from '../services/scheduledTasks';
+import { runAudit } from './audit/runAudit';
 import type { CommandOptions } from './commandOptions';
 import { importWater } from './importWater';
 import { changeReviewer } from './reviewers';
@@ -20,6 +21,7 @@ export const COMMANDS = new Map<string, Command>([
     'revoke-reviewer',
     { usage: 'PHONE', run: (context, args) => changeReviewer(context, args, false) },
   ],
+  ['audit', { usage: '', run: runAudit }],
   ['import-water', { usage: 'FILE [--source TEXT] [--date YYYY-MM-DD]', run: importWater }],
   [
     'run-tasks',

@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { CallInput, CallName, CallResult } from '../../../domain/calls/contract';
 import {
   toPage,
@@ -12,6 +13,7 @@ import { readQuery, type Watch } from '../../services/documents';
 import { factsOf } from '../../services/refusals';
 import type { Services } from '../../services/services';
 import { phoneSlice } from '../slices/phoneSlice';
+import { api as baseApi } from './api';
 
 interface EndpointApi {
   extra: unknown;
@@ -59,6 +61,8 @@ interface CacheEntry<Value> {
   extra: unknown;
   updateCachedData: (recipe: () => Value) => unknown;
   cacheEntryRemoved: Promise<void>;
+  getCacheEntry: () => { isError: boolean; endpointName?: string };
+  dispatch: (action: UnknownAction) => unknown;
 }
 
 interface WatchedEndpoint<Arg, Value> {
@@ -83,9 +87,18 @@ export function watching<Arg, Value>(
   return {
     keepUnusedDataFor: 0,
     queryFn: reading((services, arg) => firstValue(watchOf(services, arg))),
-    async onCacheEntryAdded(arg, { extra, updateCachedData, cacheEntryRemoved }) {
+    async onCacheEntryAdded(
+      arg,
+      { extra, dispatch, getCacheEntry, updateCachedData, cacheEntryRemoved },
+    ) {
+      const storeValue = (value: Value): unknown => {
+        const { isError, endpointName } = getCacheEntry();
+        if (!isError) return updateCachedData(() => value);
+        // An update neither clears an error nor fills an entry that has no data. The base API's type knows no endpoint.
+        return dispatch(baseApi.util.upsertQueryEntries([{ endpointName, arg, value } as never]));
+      };
       const stop = watchOf(extra as Services, arg)(
-        value => updateCachedData(() => value),
+        storeValue,
         // `queryFn` reports a refusal. A later one means that the user has signed out.
         () => {},
       );

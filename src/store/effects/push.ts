@@ -4,9 +4,10 @@ import { SECOND } from '../../../domain/time';
 import { runWithTimeout } from '../../../domain/timeout';
 import { writeDocuments } from '../../services/documents';
 import type { Stop } from '../../services/keepWatching';
+import type { RootState } from '../rootReducer';
 import { pendingLinkChanged } from '../slices/phoneSlice';
 import { bannerChanged, pushTokenReceived } from '../slices/pushSlice';
-import type { AppThunk } from '../storeTypes';
+import type { AppThunk, Listen } from '../storeTypes';
 
 const REGISTER_RETRY_DELAY = 30 * SECOND;
 const UNREGISTER_TIMEOUT = 3 * SECOND;
@@ -57,3 +58,16 @@ export const unregisterPush =
       tasks.push(writeDocuments(firebase, { [getTokenPath(userId, token)]: null }));
     return Promise.allSettled(tasks.map(task => runWithTimeout(task, UNREGISTER_TIMEOUT)));
   };
+
+const isSignedOutOnline = ({ phone, session }: RootState): boolean =>
+  phone.restored && phone.online && !session.userId;
+
+/** Covers a sign-out that happened offline or on the server, which could not reach the vendor. */
+export function unregisterPushWhileSignedOut(listen: Listen): void {
+  listen({
+    predicate: (_, state, previous) => isSignedOutOnline(state) && !isSignedOutOnline(previous),
+    async effect(_, { dispatch }) {
+      await dispatch(unregisterPush());
+    },
+  });
+}

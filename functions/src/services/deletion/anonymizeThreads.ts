@@ -1,42 +1,38 @@
-import { FieldValue, type Timestamp } from 'firebase-admin/firestore';
 import { maskPhoneNumbers } from '../../../../domain/contactDetails';
 import { createPreview } from '../../../../domain/messaging/message';
-import { getCounterpart, getParty, type Thread } from '../../../../domain/messaging/thread';
+import { getParty } from '../../../../domain/messaging/thread';
 import { readRows } from '../../helpers/buildQuery';
 import type { Context } from '../../helpers/context';
 import { processEach } from '../../helpers/processEach';
 import { deleteMatching, writeInBatches } from '../../helpers/writeInBatches';
 
-async function anonymizeThread(
-  context: Context,
-  thread: Thread<Timestamp>,
-  userId: string,
-): Promise<void> {
-  const { collections } = context;
-  const threadRef = collections.threads.doc(thread.id);
-  if (!thread.lastMessage || getCounterpart(thread, userId).name === null) {
-    await deleteMatching(context, collections.getMessages(thread.id));
-    await threadRef.delete();
-    return;
-  }
-
-  const messages = await readRows(
-    collections.getMessages(thread.id).where('senderId', '==', userId),
-  );
-  const unmasked = messages.filter(({ text }) => maskPhoneNumbers(text) !== text);
+async function anonymizeThread(context: Context, threadId: string, userId: string): Promise<void> {
+  const threadRef = context.collections.threads.doc(threadId);
+  const messages = context.collections.getMessages(threadId);
+  const sentMessages = await readRows(messages.where('senderId', '==', userId));
+  const unmasked = sentMessages.filter(({ text }) => maskPhoneNumbers(text) !== text);
   await writeInBatches(context, unmasked, (batch, { id, text }) =>
-    batch.update(collections.getMessages(thread.id).doc(id), { text: maskPhoneNumbers(text) }),
+    batch.update(messages.doc(id), { text: maskPhoneNumbers(text) }),
   );
 
-  // Rebuilt from the message, because the preview may end in the middle of a number.
-  const previewed = messages.find(({ sentAt }) => thread.lastMessageAt?.isEqual(sentAt));
-  await threadRef.update({
-    [`names.${getParty(thread, userId)}`]: null,
-    visibleTo: FieldValue.arrayRemove(userId),
-    visit: null,
-    visitReminderAt: null,
-    ...(previewed && { 'lastMessage.text': createPreview(maskPhoneNumbers(previewed.text)) }),
+  const hasReader = await context.db.runTransaction(async transaction => {
+    const thread = (await transaction.get(threadRef)).data();
+    if (!thread) return false;
+    const visibleTo = thread.visibleTo.filter(id => id !== userId);
+    // Rebuilt from the message, because the preview may end in the middle of a number.
+    const previewed = sentMessages.find(({ sentAt }) => thread.lastMessageAt?.isEqual(sentAt));
+    transaction.update(threadRef, {
+      [`names.${getParty(thread, userId)}`]: null,
+      visibleTo,
+      visit: null,
+      visitReminderAt: null,
+      ...(previewed && { 'lastMessage.text': createPreview(maskPhoneNumbers(previewed.text)) }),
+    });
+    return visibleTo.length > 0;
   });
+  if (hasReader) return;
+  await deleteMatching(context, messages);
+  await threadRef.delete();
 }
 
 export async function anonymizeThreads(context: Context, userId: string): Promise<void> {
@@ -44,5 +40,5 @@ export async function anonymizeThreads(context: Context, userId: string): Promis
   const results = await Promise.all(
     ['buyerId', 'sellerId'].map(field => readRows(threads.where(field, '==', userId))),
   );
-  await processEach(results.flat(), thread => anonymizeThread(context, thread, userId));
+  await processEach(results.flat(), ({ id }) => anonymizeThread(context, id, userId));
 }

@@ -1,6 +1,7 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { Block } from '../../../../domain/messaging/block';
 import { buildBlocksOfUserQuery } from '../../../../domain/queries/maintenanceQueries';
+import { getBillingKey } from '../../helpers/accountToken';
 import { eraseAuditNotes } from '../../helpers/auditLog';
 import { buildQuery, readRows } from '../../helpers/buildQuery';
 import { timestampNow, type Context } from '../../helpers/context';
@@ -28,11 +29,11 @@ const hideListings: DeletionStep = async (context, userId) => {
     if (listing.status === 'draft') batch.update(doc.ref, { deletedAt });
     else writeWithdrawal(context, batch, listing, { deletedAt, sellerName: '' });
   });
-  await processEach(owned.docs, ({ id }) => eraseAuditNotes(context, id));
 };
 
 const closePurchases: DeletionStep = async (context, userId) => {
-  const { purchases, getReportFile } = context.collections;
+  const { purchases, getReportFile, retiredBillingKeys } = context.collections;
+  await retiredBillingKeys.doc(getBillingKey(userId)).set({});
   await processEach(await readRows(purchases.where('userId', '==', userId)), async ({ id }) => {
     await failPurchase(context, id, 'accountDeleted');
     await tryAdvancePurchase(context, id);

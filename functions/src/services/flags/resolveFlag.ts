@@ -25,7 +25,7 @@ type Resolver = (
   decision: Pick<Decision, 'actorId' | 'note'>,
 ) => Promise<void>;
 
-/* Each resolver is safe to repeat, and the flag is deleted last, so a retry finishes the work. */
+/* The flag is deleted last, so an interrupted resolution stays in the queue. */
 
 const dismissFlag: Resolver = (context, flag, decision) =>
   context.db.runTransaction(async transaction =>
@@ -44,7 +44,9 @@ const takeDownListing: Resolver = async (context, { listingId }, decision) => {
 
   const takenDown = await context.db.runTransaction(async transaction => {
     const listing = (await transaction.get(ref)).data();
-    if (listing?.status !== 'live') return null;
+    // An edit makes a reported listing pending, which must not save it.
+    if (listing?.status !== 'live' && listing?.status !== 'pending')
+      throw new Refusal('wrongStatus');
     const now = timestampNow(context);
     transaction.update(ref, {
       status: TRANSITIONS.takeDown.to,
@@ -55,14 +57,13 @@ const takeDownListing: Resolver = async (context, { listingId }, decision) => {
     recordDecision(
       context,
       transaction,
-      { ...decision, action: 'listingTakenDown', subjectId: listingId },
+      { ...decision, action: 'listingTakenDown', subjectId: listingId, sellerId: listing.sellerId },
       now,
     );
     removeMarketRate(context, transaction, listing);
     return listing;
   });
-  if (takenDown)
-    await notifyUser(context, takenDown.sellerId, createReviewNotification(takenDown, rejection));
+  await notifyUser(context, takenDown.sellerId, createReviewNotification(takenDown, rejection));
 };
 
 const revokeSeller: Resolver = async (context, { accusedId, listingId }, decision) => {

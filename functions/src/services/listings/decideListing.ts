@@ -35,6 +35,7 @@ export async function decideListing(
       action: rejection ? 'listingRejected' : 'listingApproved',
       actorId: reviewer.id,
       subjectId: listingId,
+      sellerId: listing.sellerId,
       note: rejectReason ?? review.note,
     };
     if (!statusAfter(listing.status, event)) {
@@ -49,6 +50,7 @@ export async function decideListing(
       transaction.set(context.collections.lastReviews.doc(listingId), {
         submission,
         checks: review.checks,
+        waterZone: listing.water?.zone ?? null,
         note: rejection ? '' : review.note,
       });
     }

@@ -141,7 +141,8 @@ export async function relistListing(
 ): Promise<void> {
   const submission = await context.db.runTransaction(async transaction => {
     const listing = (await transaction.get(context.collections.listings.doc(listingId))).data();
-    if (listing?.sellerId !== seller.id || listing.status === 'draft') return undefined;
+    if (listing?.sellerId !== seller.id || listing.status === 'draft')
+      throw new Refusal('notFound');
     return submissionOf(listing, await readParts(context, transaction, listingId));
   });
   if (!submission) throw new Refusal('notFound');

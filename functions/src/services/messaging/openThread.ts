@@ -7,18 +7,7 @@ import type { Context } from '../../helpers/context';
 import { deriveId } from '../../helpers/deriveId';
 import { allowance } from '../../helpers/throttle';
 import type { Member } from '../accounts';
-
-export async function assertNotBlocked(
-  { db, collections }: Context,
-  userId: string,
-  otherId: string,
-): Promise<void> {
-  const blocks = await db.getAll(
-    collections.getBlocks(userId).doc(otherId),
-    collections.getBlocks(otherId).doc(userId),
-  );
-  if (blocks.some(block => block.exists)) throw new Refusal('blocked');
-}
+import { isEitherBlocked } from './isEitherBlocked';
 
 export async function openThread(
   context: Context,
@@ -37,7 +26,7 @@ export async function openThread(
     if (listing?.status !== 'live') throw new Refusal('listingNotLive');
     if (listing.sellerId === buyer.id) throw new Refusal('ownListing');
     if (existing) return;
-    await assertNotBlocked(context, buyer.id, listing.sellerId);
+    if (await isEitherBlocked(context, buyer.id, listing.sellerId)) throw new Refusal('blocked');
     const usage = (await transaction.get(dailyLimit.ref)).data();
     if (dailyLimit.waitAfter(usage) > 0) throw new Refusal('threadLimit');
 

@@ -8,21 +8,28 @@ import {
 } from '../../../../domain/messaging/thread';
 import { applyVisitCommand, VISIT_REMINDER_LEAD } from '../../../../domain/messaging/visit';
 import { buildDueVisitRemindersQuery } from '../../../../domain/queries/maintenanceQueries';
-import { Refusal } from '../../../../domain/refusal';
+import { Refusal, type RefusalCode } from '../../../../domain/refusal';
 import { createVisitNotification } from '../../../../domain/wording/alerts';
 import { buildQuery } from '../../helpers/buildQuery';
 import type { Context } from '../../helpers/context';
 import { processEach } from '../../helpers/processEach';
 import type { Member } from '../accounts';
 import { notifyUser } from '../notifications';
-import { assertNotBlocked } from './openThread';
+import { isEitherBlocked } from './isEitherBlocked';
 import { requireOwnThread } from './requireOwnThread';
 
-async function assertVisitPossible(context: Context, thread: Thread<Timestamp>): Promise<void> {
-  if (Object.values(thread.names).includes(null)) throw new Refusal('blocked');
-  await assertNotBlocked(context, thread.buyerId, thread.sellerId);
-  const listing = await context.collections.listings.doc(thread.listingId).get();
-  if (listing.data()?.status !== 'live') throw new Refusal('listingNotLive');
+/** A listing that is only being checked again after an edit can still be visited. */
+async function findVisitObstacle(
+  context: Context,
+  thread: Thread<Timestamp>,
+): Promise<RefusalCode | null> {
+  if (
+    Object.values(thread.names).includes(null) ||
+    (await isEitherBlocked(context, thread.buyerId, thread.sellerId))
+  )
+    return 'blocked';
+  const status = (await context.collections.listings.doc(thread.listingId).get()).data()?.status;
+  return status === 'live' || status === 'pending' ? null : 'listingNotLive';
 }
 
 export async function updateVisit(
@@ -34,7 +41,8 @@ export async function updateVisit(
   const changed = await context.db.runTransaction(async transaction => {
     const thread = requireOwnThread((await transaction.get(ref)).data(), user.id);
     if (!thread.lastMessage) throw new Refusal('wrongStatus');
-    if (command.action !== 'cancel') await assertVisitPossible(context, thread);
+    const obstacle = command.action !== 'cancel' && (await findVisitObstacle(context, thread));
+    if (obstacle) throw new Refusal(obstacle);
     const visit = applyVisitCommand(thread.visit, command, user.id, context.ports.now());
     if (visit === thread.visit) return null;
 
@@ -66,7 +74,8 @@ async function sendVisitReminder(context: Context, threadId: string): Promise<vo
     transaction.update(ref, { visitReminderAt: null });
     return stored;
   });
-  if (!thread?.visit || thread.visit.startsAt < now) return;
+  if (!thread?.visit || thread.visit.startsAt < now || (await findVisitObstacle(context, thread)))
+    return;
   const reminder = createVisitNotification('reminder', thread, thread.visit.startsAt);
   await Promise.all(thread.visibleTo.map(userId => notifyUser(context, userId, reminder)));
 }

@@ -17,8 +17,8 @@ async function advanceOrder(context: Context, purchase: StoredPurchase): Promise
   if (context.ports.now() - purchase.paidAt.toMillis() >= ORDER_TIMEOUT)
     return failPurchase(context, purchase.id, 'timedOut');
   // A payment can be recorded while its account is being deleted.
-  if (!(await context.collections.users.doc(purchase.userId).get()).exists)
-    return failPurchase(context, purchase.id, 'accountDeleted');
+  const buyer = (await context.collections.users.doc(purchase.userId).get()).data();
+  if (!buyer || buyer.deletedAt) return failPurchase(context, purchase.id, 'accountDeleted');
   const findings = purchase.listingId && (await readCurrentFindings(context, purchase.listingId));
   if (findings) await fulfilPurchase(context, purchase, findings);
 }

@@ -49,7 +49,13 @@ function storeFindings(
     recordDecision(
       context,
       transaction,
-      { action: 'findingsRecorded', actorId: reviewerId, subjectId: listingId, note },
+      {
+        action: 'findingsRecorded',
+        actorId: reviewerId,
+        subjectId: listingId,
+        sellerId: listing.sellerId,
+        note,
+      },
       now,
     );
 
@@ -106,6 +112,7 @@ export async function declineOrder(
     action: 'orderDeclined',
     actorId: reviewer.id,
     subjectId: order.listingId,
+    sellerId: order.sellerId,
     note: reason,
   });
   await tryAdvancePurchase(context, orderId);

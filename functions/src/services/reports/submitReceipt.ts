@@ -35,6 +35,23 @@ export async function getReportOffer(
   };
 }
 
+/** Finds none for a deleted account's payment, which is then refunded. Refuses anyone else's. */
+async function findPaidListing(
+  { collections }: Context,
+  userId: string,
+  accountToken: string,
+): Promise<Listing<Timestamp> | undefined> {
+  const { userKey, listingKey } = parseAccountToken(accountToken);
+  if (userKey === getBillingKey(userId)) {
+    return (await readRows(collections.listings.where('billingKey', '==', listingKey))).find(
+      listing => listing.status !== 'draft',
+    );
+  }
+  const isRetired = !!userKey && (await collections.retiredBillingKeys.doc(userKey).get()).exists;
+  if (!isRetired) throw new Refusal('receiptInvalid');
+  return undefined;
+}
+
 export async function submitReceipt(
   context: Context,
   { id: userId }: Member,
@@ -43,12 +60,8 @@ export async function submitReceipt(
   const { collections, ports } = context;
   if (!ports.billing) throw new Refusal('billingUnavailable');
   const payment = await ports.billing.verifyReceipt(receipt);
-  const { userKey, listingKey } = parseAccountToken(payment?.accountToken ?? '');
-  if (!payment || userKey !== getBillingKey(userId)) throw new Refusal('receiptInvalid');
-
-  const [listing] = (await readRows(
-    collections.listings.where('billingKey', '==', listingKey),
-  )) as Listing<Timestamp>[];
+  if (!payment) throw new Refusal('receiptInvalid');
+  const listing = await findPaidListing(context, userId, payment.accountToken);
   const { storeTxnId, price } = payment;
   const id = deriveId(storeTxnId);
   const paidAt = timestampNow(context);

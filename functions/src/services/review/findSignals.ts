@@ -76,13 +76,11 @@ const SIGNAL_FINDERS: Record<SignalKind, SignalFinder> = {
       (await countRows(ofSeller.where('status', '==', 'pending')));
     return toCountSignal(count > MAX_OWNER_LISTINGS ? count : 0);
   },
-  async earlierRejections({ collections }, { id, sellerId }) {
-    const ofListing = collections.auditLog.where('subjectId', '==', id);
-    const queries = [
-      ofListing.where('action', '==', 'listingRejected'),
-      ofListing.where('action', '==', 'listingTakenDown'),
-      collections.listings.where('sellerId', '==', sellerId).where('status', '==', 'rejected'),
-    ];
+  async earlierRejections({ collections }, { sellerId }) {
+    const ofSeller = collections.auditLog.where('sellerId', '==', sellerId);
+    const queries = ['listingRejected', 'listingTakenDown'].map(action =>
+      ofSeller.where('action', '==', action),
+    );
     return toCountSignal(
       (await Promise.all(queries.map(countRows))).reduce((sum, count) => sum + count),
     );

@@ -20,13 +20,16 @@ async function readPreviousReview(
     { readOnly: true },
   );
   const current = submissionOf(listing, parts);
-  const { checks, note, submission } = lastReview;
+  const { checks, note, submission, waterZone } = lastReview;
+  const changedParts = current ? checkedChanges(submission, current) : [];
+  // A water check holds only for the pin and the screening result that its reviewer saw.
+  const isSameWater = !changedParts.includes('pin') && waterZone === (listing.water?.zone ?? null);
+  const { reraStatus, ownershipStatus } = checks;
   return {
-    checks,
-    note,
+    ...(isSameWater ? { checks, note } : { checks: { reraStatus, ownershipStatus }, note: '' }),
     details: submission.details,
     ownership: submission.ownership,
-    changedParts: current ? checkedChanges(submission, current) : [],
+    changedParts,
   };
 }
 
