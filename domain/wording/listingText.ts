@@ -26,22 +26,8 @@ type Composer = (labels: Labels) => {
   sentences: (string | number | boolean | null)[];
 };
 
-const composeEnglish: Composer = ({
-  isSale,
-  kind,
-  locality,
-  address,
-  area,
-  facing,
-  furnishing,
-  floor,
-  ageYears,
-  parking,
-  builderName,
-  configurations,
-  possession,
-}) => {
-  const offer = isSale ? 'for sale' : 'for rent';
+const composeEnglish: Composer = ({ kind, locality, facing, ...facts }) => {
+  const offer = facts.isSale ? 'for sale' : 'for rent';
   const noun = kind.replace(/[A-Z](?=[a-z])/, letter => letter.toLowerCase());
   const furnishings = {
     unfurnished: 'unfurnished',
@@ -51,70 +37,46 @@ const composeEnglish: Composer = ({
   return {
     title: `${facing ? `${facing}-facing ${noun}` : kind} ${offer} in ${locality}`,
     sentences: [
-      `This ${noun} is ${offer} at ${address}, ${locality}.`,
-      `It measures ${area}${facing ? ` and faces ${facing.toLowerCase()}` : ''}.`,
-      floor !== null && `It is on ${floor ? `floor ${floor}` : 'the ground floor'}.`,
-      ageYears === 0 && 'The building is less than a year old.',
-      ageYears && `The building is ${ageYears === 1 ? 'a year' : `${ageYears} years`} old.`,
-      furnishing && `The home comes ${furnishings[furnishing]}.`,
-      parking &&
-        `There ${parking === 1 ? 'is one parking space' : `are ${parking} parking spaces`}.`,
-      builderName &&
-        `It is part of a new launch by ${builderName}, with possession planned for ${possession}.`,
-      configurations && `The project offers ${configurations} homes.`,
+      `This ${noun} is ${offer} at ${facts.address}, ${locality}.`,
+      `It measures ${facts.area}${facing ? ` and faces ${facing.toLowerCase()}` : ''}.`,
+      facts.floor !== null &&
+        `It is on ${facts.floor ? `floor ${facts.floor}` : 'the ground floor'}.`,
+      facts.ageYears === 0 && 'The building is less than a year old.',
+      facts.ageYears &&
+        `The building is ${facts.ageYears === 1 ? 'a year' : `${facts.ageYears} years`} old.`,
+      facts.furnishing && `The home comes ${furnishings[facts.furnishing]}.`,
+      facts.parking &&
+        `There ${facts.parking === 1 ? 'is one parking space' : `are ${facts.parking} parking spaces`}.`,
+      facts.builderName &&
+        `It is part of a new launch by ${facts.builderName}, with possession planned for ${facts.possession}.`,
+      facts.configurations && `The project offers ${facts.configurations} homes.`,
     ],
   };
 };
 
-const composeHindi: Composer = ({
-  isSale,
-  kind,
-  locality,
-  address,
-  area,
-  facing,
-  furnishing,
-  floor,
-  ageYears,
-  parking,
-  builderName,
-  configurations,
-  possession,
-}) => {
-  const offer = isSale ? 'बिक्री के लिए' : 'किराए के लिए';
+const composeHindi: Composer = ({ kind, locality, facing, ...facts }) => {
+  const offer = facts.isSale ? 'बिक्री के लिए' : 'किराए के लिए';
   const furnishings = { unfurnished: 'बिना फ़र्नीचर का', semi: 'सेमी-फ़र्निश्ड', furnished: 'फ़र्निश्ड' };
   return {
     title: `${locality} में ${offer} ${facing ? `${facing} मुखी ` : ''}${kind}`,
     sentences: [
-      `${address}, ${locality} में यह ${kind} ${offer} उपलब्ध है।`,
-      `इसका क्षेत्रफल ${area} है${facing ? ` और मुख ${facing} की ओर है` : ''}।`,
-      floor !== null && `यह ${floor ? `मंज़िल ${floor}` : 'भूतल'} पर है।`,
-      ageYears !== null && `इमारत ${ageYears ? `${ageYears} साल` : 'एक साल से कम'} पुरानी है।`,
-      furnishing && `घर ${furnishings[furnishing]} है।`,
-      parking && `${parking === 1 ? 'एक गाड़ी' : `${parking} गाड़ियों`} की पार्किंग है।`,
-      builderName &&
-        `यह ${builderName} के नए लॉन्च का हिस्सा है, जिसका क़ब्ज़ा ${possession} में देने की योजना है।`,
-      configurations && `प्रोजेक्ट में ${configurations} घर हैं।`,
+      `${facts.address}, ${locality} में यह ${kind} ${offer} उपलब्ध है।`,
+      `इसका क्षेत्रफल ${facts.area} है${facing ? ` और मुख ${facing} की ओर है` : ''}।`,
+      facts.floor !== null && `यह ${facts.floor ? `मंज़िल ${facts.floor}` : 'भूतल'} पर है।`,
+      facts.ageYears !== null &&
+        `इमारत ${facts.ageYears ? `${facts.ageYears} साल` : 'एक साल से कम'} पुरानी है।`,
+      facts.furnishing && `घर ${furnishings[facts.furnishing]} है।`,
+      facts.parking &&
+        `${facts.parking === 1 ? 'एक गाड़ी' : `${facts.parking} गाड़ियों`} की पार्किंग है।`,
+      facts.builderName &&
+        `यह ${facts.builderName} के नए लॉन्च का हिस्सा है, जिसका क़ब्ज़ा ${facts.possession} में देने की योजना है।`,
+      facts.configurations && `प्रोजेक्ट में ${facts.configurations} घर हैं।`,
     ],
   };
 };
 
-const composeTelugu: Composer = ({
-  isSale,
-  kind,
-  locality,
-  address,
-  area,
-  facing,
-  furnishing,
-  floor,
-  ageYears,
-  parking,
-  builderName,
-  configurations,
-  possession,
-}) => {
-  const offer = isSale ? 'అమ్మకానికి' : 'అద్దెకు';
+const composeTelugu: Composer = ({ kind, locality, facing, ...facts }) => {
+  const offer = facts.isSale ? 'అమ్మకానికి' : 'అద్దెకు';
   // After a virama, the non-joiner keeps the suffix from forming a conjunct.
   const appendLocative = (noun: string): string => `${noun}${noun.endsWith('్') ? '\u200c' : ''}లో`;
   const furnishings = {
@@ -125,16 +87,17 @@ const composeTelugu: Composer = ({
   return {
     title: `${appendLocative(locality)} ${offer} ${facing ? `${facing} ఫేసింగ్ ` : ''}${kind}`,
     sentences: [
-      `${address}, ${appendLocative(locality)} ఈ ${kind} ${offer} ఉంది.`,
-      `విస్తీర్ణం ${area} ఉంటుంది.`,
+      `${facts.address}, ${appendLocative(locality)} ఈ ${kind} ${offer} ఉంది.`,
+      `విస్తీర్ణం ${facts.area} ఉంటుంది.`,
       facing && `ఇది ${facing} ఫేసింగ్.`,
-      floor !== null && `${floor ? `${floor}వ అంతస్తులో` : 'గ్రౌండ్ ఫ్లోర్‌లో'} ఉంది.`,
-      ageYears === 0 && 'కట్టి ఏడాది కాలేదు.',
-      ageYears && `కట్టి ${ageYears === 1 ? 'ఏడాది' : `${ageYears} ఏళ్లు`} అయింది.`,
-      furnishing && furnishings[furnishing],
-      parking && `${parking === 1 ? 'ఒక వాహనానికి' : `${parking} వాహనాలకు`} పార్కింగ్ ఉంది.`,
-      builderName && `ఇది ${builderName} కొత్త లాంచ్‌లో భాగం. ${possession} నాటికి అప్పగించాలని ప్రణాళిక.`,
-      configurations && `ప్రాజెక్ట్‌లో ${configurations} ఇళ్లు ఉన్నాయి.`,
+      facts.floor !== null && `${facts.floor ? `${facts.floor}వ అంతస్తులో` : 'గ్రౌండ్ ఫ్లోర్‌లో'} ఉంది.`,
+      facts.ageYears === 0 && 'కట్టి ఏడాది కాలేదు.',
+      facts.ageYears && `కట్టి ${facts.ageYears === 1 ? 'ఏడాది' : `${facts.ageYears} ఏళ్లు`} అయింది.`,
+      facts.furnishing && furnishings[facts.furnishing],
+      facts.parking && `${facts.parking === 1 ? 'ఒక వాహనానికి' : `${facts.parking} వాహనాలకు`} పార్కింగ్ ఉంది.`,
+      facts.builderName &&
+        `ఇది ${facts.builderName} కొత్త లాంచ్‌లో భాగం. ${facts.possession} నాటికి అప్పగించాలని ప్రణాళిక.`,
+      facts.configurations && `ప్రాజెక్ట్‌లో ${facts.configurations} ఇళ్లు ఉన్నాయి.`,
     ],
   };
 };
