@@ -33,7 +33,7 @@ interface Relaxation {
   sampleSize?: number;
   /** A smaller change within this one, which can match only if this one does. */
   narrower?: Relaxation;
-  evaluate: (listing: Listing) => Candidate;
+  createCandidate: (listing: Listing) => Candidate;
 }
 
 function listRelaxations(filters: SearchFilters): Relaxation[] {
@@ -41,12 +41,12 @@ function listRelaxations(filters: SearchFilters): Relaxation[] {
   const origin = localityByName(localities[0] ?? '');
   const relaxations: Relaxation[] = [];
   const addRemoval = (change: Suggestion, cost: number, narrower?: Relaxation): void => {
-    relaxations.push({ probe: change, narrower, evaluate: () => ({ change, cost }) });
+    relaxations.push({ probe: change, narrower, createCandidate: () => ({ change, cost }) });
   };
   const addBudgetRise = (budget: number, otherChange: Suggestion, otherCost: number): void => {
     relaxations.push({
       probe: { ...otherChange, minPrice: budget, maxPrice: null },
-      evaluate: ({ price }) => ({
+      createCandidate: ({ price }) => ({
         change: { ...otherChange, maxPrice: roundBudget(price, Math.ceil) },
         cost: otherCost + (price / budget - 1) * COSTS.perBudgetRatio,
       }),
@@ -61,7 +61,7 @@ function listRelaxations(filters: SearchFilters): Relaxation[] {
     addRemoval({ localities: [] }, COSTS.anywhere, {
       probe: { localities: nearestLocalities(origin, MAX_LOCALITIES).map(({ name }) => name) },
       sampleSize: NEARBY_SAMPLE_SIZE,
-      evaluate: listing => ({
+      createCandidate: listing => ({
         change: { localities: [listing.locality] },
         cost: distanceKm(origin, listing) * COSTS.perKm,
       }),
@@ -70,7 +70,7 @@ function listRelaxations(filters: SearchFilters): Relaxation[] {
   if (bhk.length > 0) {
     relaxations.push({
       probe: { bhk: BHK_BANDS.filter(band => bhk.some(size => Math.abs(size - band) === 1)) },
-      evaluate: listing => ({
+      createCandidate: listing => ({
         change: { bhk: [Math.min(listing.bhk ?? 1, TOP_BHK_BAND)] },
         cost: COSTS.bhk,
       }),
@@ -79,7 +79,7 @@ function listRelaxations(filters: SearchFilters): Relaxation[] {
   if (types.length > 0) {
     relaxations.push({
       probe: { types: [] },
-      evaluate: ({ type }) => ({ change: { types: [type] }, cost: COSTS.type }),
+      createCandidate: ({ type }) => ({ change: { types: [type] }, cost: COSTS.type }),
     });
   }
   return relaxations;
@@ -94,14 +94,14 @@ export async function findSuggestion(
     probe,
     sampleSize = 1,
     narrower,
-    evaluate,
+    createCandidate,
   }: Relaxation): Promise<Candidate[]> => {
     const listings = await findListings(
       { filters: { ...filters, ...probe }, sort: 'priceLow' },
       sampleSize,
     );
     const narrowed = narrower && listings.length > 0 ? await findCandidates(narrower) : [];
-    return [...listings.map(evaluate), ...narrowed];
+    return [...listings.map(createCandidate), ...narrowed];
   };
   const candidates = await Promise.all(listRelaxations(filters).map(findCandidates));
   return candidates.flat().sort((a, b) => a.cost - b.cost)[0]?.change ?? null;

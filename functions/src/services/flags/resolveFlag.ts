@@ -44,7 +44,7 @@ const takeDownListing: Resolver = async (context, { listingId }, decision) => {
 
   const takenDown = await context.db.runTransaction(async transaction => {
     const listing = (await transaction.get(ref)).data();
-    // An edit makes a reported listing pending, which must not save it.
+    // `pending` is included, so that an edit cannot evade a take-down.
     if (listing?.status !== 'live' && listing?.status !== 'pending')
       throw new Refusal('wrongStatus');
     const now = timestampNow(context);
