@@ -8,7 +8,7 @@ import {
   MEDIA_KINDS,
   PAPER_KINDS,
 } from '../../domain/listing/submission';
-import { as, isAllowed, plant, write } from './support/database';
+import { as, isAllowed, seedDocuments, write } from './support/database';
 import {
   draftDocument,
   mediaDocument,
@@ -93,14 +93,14 @@ describe.each(PARTS)('$name', ({ path, build, reads, fields }) => {
   );
 
   test('cannot be overwritten by the stranger who took the id', async () => {
-    await plant({ [LISTING]: strangersDraft, [path]: build() });
+    await seedDocuments({ [LISTING]: strangersDraft, [path]: build() });
     const theirs = build({ sellerId: 'stranger' });
     expect(await isAllowed(write(as('stranger'), { [path]: theirs }))).toBe(false);
   });
 
   describe('when saved', () => {
     const save = data => write(as('owner'), { [path]: data });
-    beforeEach(() => plant({ [LISTING]: draftDocument() }));
+    beforeEach(() => seedDocuments({ [LISTING]: draftDocument() }));
 
     testFieldValues(change => save(build(change)), {
       ...fields,
@@ -133,7 +133,7 @@ describe('a draft with as many files as it may have', () => {
   });
 
   test('is deleted in one batch, which can be sent again', async () => {
-    await plant(whole);
+    await seedDocuments(whole);
     await write(as('owner'), nothing);
     await write(as('owner'), nothing);
     expect([await countOf('media'), await countOf('papers')]).toEqual([0, 0]);
@@ -141,7 +141,7 @@ describe('a draft with as many files as it may have', () => {
 });
 
 test('a reviewer lists the papers of a submitted listing without naming its seller', async () => {
-  await plant({
+  await seedDocuments({
     [LISTING]: draftDocument({ status: 'pending' }),
     [`${LISTING}/papers/deed`]: paperDocument(),
   });
@@ -149,7 +149,7 @@ test('a reviewer lists the papers of a submitted listing without naming its sell
 });
 
 test('only its seller learns that a draft has no ownership yet', async () => {
-  await plant({ [LISTING]: draftDocument() });
+  await seedDocuments({ [LISTING]: draftDocument() });
   expect((await read(as('owner'), OWNERSHIP)).exists()).toBe(false);
   expect(await isAllowed(read(as('stranger'), OWNERSHIP))).toBe(false);
 });

@@ -11,7 +11,7 @@ import {
   MODES,
   PROPERTY_TYPES,
 } from '../../domain/listing/details';
-import { as, isAllowed, plant, write } from './support/database';
+import { as, isAllowed, seedDocuments, write } from './support/database';
 import { draftDocument, EARLIER, text, without } from './support/documents';
 import { describeAccess, list, testFieldValues, update } from './support/matrix';
 
@@ -47,7 +47,7 @@ for (const status of ['pending', 'rejected', 'withdrawn']) {
 describe('queries', () => {
   test('a seller lists their own listings in every status', async () => {
     for (const status of ['draft', ...SUBMITTED]) {
-      await plant({ [`listings/${status}`]: draftDocument({ status }) });
+      await seedDocuments({ [`listings/${status}`]: draftDocument({ status }) });
     }
     expect((await list(as('owner'), 'listings', { sellerId: 'owner' })).size).toBe(5);
   });
@@ -142,7 +142,7 @@ const FIELDS = {
 
 describe('a new draft', () => {
   testFieldValues(async change => {
-    await plant({ [PATH]: null });
+    await seedDocuments({ [PATH]: null });
     await write(as('owner'), { [PATH]: draftDocument(change) });
   }, FIELDS);
 
@@ -160,19 +160,19 @@ describe('an edited draft', () => {
   const saved = draftDocument({ createdAt: EARLIER, updatedAt: EARLIER });
 
   testFieldValues(async change => {
-    await plant({ [PATH]: saved });
+    await seedDocuments({ [PATH]: saved });
     await update(as('owner'), PATH, { updatedAt: serverTimestamp(), ...change });
   }, FIELDS);
 
   test('cannot be taken over by a stranger', async () => {
-    await plant({ [PATH]: saved });
+    await seedDocuments({ [PATH]: saved });
     const theirs = draftDocument({ sellerId: 'stranger' });
     expect(await isAllowed(write(as('stranger'), { [PATH]: theirs }))).toBe(false);
   });
 
   test('stays within the limit on expressions with every field filled', async () => {
     const filled = Object.entries(DETAILS).map(([field, { takes }]) => [field, takes.at(-1)]);
-    await plant({ [PATH]: saved });
+    await seedDocuments({ [PATH]: saved });
     const full = draftDocument({ ...Object.fromEntries(filled), createdAt: EARLIER });
     await expect(write(as('owner'), { [PATH]: full })).resolves.toBeUndefined();
   });

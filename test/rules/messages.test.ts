@@ -1,6 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { MAX_MESSAGE_LENGTH } from '../../domain/messaging/message';
-import { as, isAllowed, plant, write } from './support/database';
+import { as, isAllowed, seedDocuments, write } from './support/database';
 import { EARLIER, text, userDocument } from './support/documents';
 import { describeAccess, read, testFieldValues } from './support/matrix';
 
@@ -26,7 +26,7 @@ const MESSAGE = {
 const FROM_SELLER = { senderId: 'seller', recipientId: 'owner' };
 
 async function sendMessage({ userId = 'owner', change = {}, documents = {} } = {}) {
-  await plant({
+  await seedDocuments({
     'threads/chat': THREAD,
     'users/seller': userDocument('seller'),
     [MESSAGE_PATH]: null,
@@ -119,6 +119,6 @@ test.each([
   ['owner', true],
   ['seller', false],
 ])('before the first message, %s may read the thread: %s', async (userId, expected) => {
-  await plant({ 'threads/chat': UNSTARTED_THREAD, 'users/seller': userDocument('seller') });
+  await seedDocuments({ 'threads/chat': UNSTARTED_THREAD, 'users/seller': userDocument('seller') });
   expect(await isAllowed(read(as(userId), 'threads/chat'))).toBe(expected);
 });

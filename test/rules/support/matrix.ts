@@ -9,7 +9,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { as, isAllowed, plant } from './database';
+import { as, isAllowed, seedDocuments } from './database';
 import { EARLIER, userDocument } from './documents';
 
 const ACTORS = ['signedOut', 'stranger', 'owner', 'reviewer'];
@@ -26,21 +26,19 @@ export const list = (db, path, equalTo = {}) =>
 
 export const update = (db, path, change) => updateDoc(doc(db, path), change);
 
-const ACTIONS = {
-  read: (db, { path }) => read(db, path),
-  list: (db, { path, listedBy }) => list(db, doc(db, path).parent.path, listedBy),
-  create: (db, { path, data }) => setDoc(doc(db, path), data),
-  update: (db, { path, change }) => update(db, path, change),
-  delete: (db, { path }) => deleteDoc(doc(db, path)),
-};
-
-async function actionsOpenTo(db, subject) {
-  const open = [];
-  for (const [action, attempt] of Object.entries(ACTIONS)) {
-    await plant({ ...subject.given, [subject.path]: action === 'create' ? null : subject.data });
-    if (await isAllowed(attempt(db, subject))) open.push(action);
-  }
-  return open;
+async function listAllowedActions(db, { path, data, change, listedBy, given }) {
+  const reference = doc(db, path);
+  await seedDocuments({ ...given, [path]: null });
+  const isCreateAllowed = await isAllowed(setDoc(reference, data));
+  await seedDocuments({ [path]: data });
+  const results = {
+    read: await isAllowed(read(db, path)),
+    list: await isAllowed(list(db, reference.parent.path, listedBy)),
+    create: isCreateAllowed,
+    update: await isAllowed(update(db, path, change)),
+    delete: await isAllowed(deleteDoc(reference)),
+  };
+  return Object.keys(results).filter(action => results[action]);
 }
 
 /**
@@ -54,7 +52,7 @@ export function describeAccess(name, subject) {
   describe(name, () => {
     for (const actor of ACTORS) {
       test(`${actor} may ${allowedTo(actor).join(', ') || 'do nothing'}`, async () => {
-        expect(await actionsOpenTo(as(actor), subject)).toEqual(allowedTo(actor));
+        expect(await listAllowedActions(as(actor), subject)).toEqual(allowedTo(actor));
       });
     }
 
@@ -63,8 +61,8 @@ export function describeAccess(name, subject) {
         ['deleted', userDocument(actor, { roles: ['reviewer'], deletedAt: EARLIER })],
         ['gone', null],
       ])(`${actor} may do nothing once the account is %s`, async (_, account) => {
-        await plant({ [`users/${actor}`]: account });
-        expect(await actionsOpenTo(as(actor), subject)).toEqual([]);
+        await seedDocuments({ [`users/${actor}`]: account });
+        expect(await listAllowedActions(as(actor), subject)).toEqual([]);
       });
     }
 
@@ -73,7 +71,9 @@ export function describeAccess(name, subject) {
         ['the claim without the role', 'stranger', { reviewer: true }],
         ['the role without the claim', 'reviewer', {}],
       ])('%s makes no reviewer', async (_, userId, claims) => {
-        expect(await actionsOpenTo(as(userId, claims), subject)).toEqual(allowedTo('stranger'));
+        expect(await listAllowedActions(as(userId, claims), subject)).toEqual(
+          allowedTo('stranger'),
+        );
       });
     }
   });
