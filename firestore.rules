@@ -192,8 +192,16 @@ service cloud.firestore {
         return /databases/$(database)/documents/listings/$(listingId);
       }
 
+      // Once the server has set `deletedAt`, the draft stays unchanged until it is purged.
       function isOwnDraft(listing) {
-        return listing.sellerId == request.auth.uid && listing.status == 'draft';
+        return listing.sellerId == request.auth.uid
+          && listing.status == 'draft'
+          && !('deletedAt' in listing);
+      }
+
+      // Threads and purchases still refer to the id of a purged listing.
+      function isRetiredId() {
+        return exists(/databases/$(database)/documents/retiredListings/$(listingId));
       }
 
       function isSubmitted(listing) {
@@ -207,9 +215,7 @@ service cloud.firestore {
       }
 
       function isBhkList(sizes) {
-        return sizes is list
-          && sizes.size() <= 12
-          && sizes.hasOnly([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+        return sizes.size() <= 12 && sizes.hasOnly([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
       }
 
       // A draft may be unfinished. Whether it makes sense is checked when it is submitted.
@@ -255,7 +261,7 @@ service cloud.firestore {
       allow read: if (resource.data.status == 'live' && isMember())
         || isUser(resource.data.sellerId)
         || (isSubmitted(resource.data) && isReviewer());
-      allow create: if isMember() && isWellFormedDraft(request.resource.data);
+      allow create: if isMember() && !isRetiredId() && isWellFormedDraft(request.resource.data);
       allow update: if isMember()
         && isOwnDraft(resource.data)
         && isWellFormedDraft(request.resource.data);

@@ -12,7 +12,7 @@ import {
   PROPERTY_TYPES,
 } from '../../domain/listing/details';
 import { as, isAllowed, seedDocuments, write } from './support/database';
-import { draftDocument, EARLIER, text, without } from './support/documents';
+import { draftDocument, EARLIER, mediaDocument, text, without } from './support/documents';
 import { describeAccess, list, testFieldValues, update } from './support/matrix';
 
 const PATH = 'listings/flat';
@@ -31,6 +31,18 @@ describeAccess(
   'a draft',
   listing('draft', { sellerId: 'owner' }, { owner: [...READ, 'create', 'update', 'delete'] }),
 );
+
+describe('a deleted draft that awaits its purge', () => {
+  beforeEach(() => seedDocuments({ [PATH]: draftDocument({ deletedAt: EARLIER }) }));
+
+  test.each([
+    ['overwritten', { [PATH]: draftDocument() }],
+    ['deleted', { [PATH]: null }],
+    ['given new media', { [`${PATH}/media/cover`]: mediaDocument() }],
+  ])('cannot be %s by its seller', async (_, documents) => {
+    expect(await isAllowed(write(as('owner'), documents))).toBe(false);
+  });
+});
 
 describeAccess(
   'a live listing',
@@ -96,7 +108,7 @@ const DETAILS = {
   possessionDate: words(10),
   configurations: {
     takes: [null, [], Array.from({ length: MAX_BHK }, (_, index) => index + 1)],
-    refuses: ['2', ['2'], [0], [MAX_BHK + 1], Array(MAX_BHK + 1).fill(2)],
+    refuses: ['2', '', {}, { 2: 2 }, ['2'], [0], [MAX_BHK + 1], Array(MAX_BHK + 1).fill(2)],
   },
   deposit: count(MAX_PRICE),
   furnishing: choice(FURNISHINGS),
@@ -149,6 +161,11 @@ describe('a new draft', () => {
   test.each(Object.keys(draftDocument()))('needs %s', async field => {
     const partial = without(draftDocument(), field);
     expect(await isAllowed(write(as('owner'), { [PATH]: partial }))).toBe(false);
+  });
+
+  test('cannot reuse a retired id', async () => {
+    await seedDocuments({ 'retiredListings/flat': {} });
+    expect(await isAllowed(write(as('owner'), { [PATH]: draftDocument() }))).toBe(false);
   });
 
   test('has a case above for every detail', () => {
