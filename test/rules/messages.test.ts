@@ -1,4 +1,4 @@
-import { serverTimestamp } from 'firebase/firestore';
+import { collection, getDocsFromServer, query, serverTimestamp, where } from 'firebase/firestore';
 import { MAX_MESSAGE_LENGTH } from '../../domain/messaging/message';
 import { as, isAllowed, seedDocuments, write } from './support/database';
 import { EARLIER, text, userDocument } from './support/documents';
@@ -121,4 +121,16 @@ test.each([
 ])('before the first message, %s may read the thread: %s', async (userId, expected) => {
   await seedDocuments({ 'threads/chat': UNSTARTED_THREAD, 'users/seller': userDocument('seller') });
   expect(await isAllowed(read(as(userId), 'threads/chat'))).toBe(expected);
+});
+
+test.each([
+  ['seller', true],
+  ['stranger', false],
+])("%s may list the threads in the seller's inbox: %s", async (userId, expected) => {
+  await seedDocuments({ 'threads/chat': THREAD, 'users/seller': userDocument('seller') });
+  const inboxQuery = query(
+    collection(as(userId), 'threads'),
+    where('visibleTo', 'array-contains', 'seller'),
+  );
+  expect(await isAllowed(getDocsFromServer(inboxQuery))).toBe(expected);
 });
