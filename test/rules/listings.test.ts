@@ -11,8 +11,8 @@ import {
   MODES,
   PROPERTY_TYPES,
 } from '../../domain/listing/details';
-import { as, isAllowed, plant, write } from './support/database';
-import { draftDocument, EARLIER, text, without } from './support/documents';
+import { as, isAllowed, seedDocuments, write } from './support/database';
+import { draftDocument, EARLIER, mediaDocument, text, without } from './support/documents';
 import { describeAccess, list, testFieldValues, update } from './support/matrix';
 
 const PATH = 'listings/flat';
@@ -32,6 +32,18 @@ describeAccess(
   listing('draft', { sellerId: 'owner' }, { owner: [...READ, 'create', 'update', 'delete'] }),
 );
 
+describe('a deleted draft that awaits its purge', () => {
+  beforeEach(() => seedDocuments({ [PATH]: draftDocument({ deletedAt: EARLIER }) }));
+
+  test.each([
+    ['overwritten', { [PATH]: draftDocument() }],
+    ['deleted', { [PATH]: null }],
+    ['given new media', { [`${PATH}/media/cover`]: mediaDocument() }],
+  ])('cannot be %s by its seller', async (_, documents) => {
+    expect(await isAllowed(write(as('owner'), documents))).toBe(false);
+  });
+});
+
 describeAccess(
   'a live listing',
   listing('live', { status: 'live' }, { stranger: READ, owner: READ, reviewer: READ }),
@@ -47,7 +59,7 @@ for (const status of ['pending', 'rejected', 'withdrawn']) {
 describe('queries', () => {
   test('a seller lists their own listings in every status', async () => {
     for (const status of ['draft', ...SUBMITTED]) {
-      await plant({ [`listings/${status}`]: draftDocument({ status }) });
+      await seedDocuments({ [`listings/${status}`]: draftDocument({ status }) });
     }
     expect((await list(as('owner'), 'listings', { sellerId: 'owner' })).size).toBe(5);
   });
@@ -96,7 +108,7 @@ const DETAILS = {
   possessionDate: words(10),
   configurations: {
     takes: [null, [], Array.from({ length: MAX_BHK }, (_, index) => index + 1)],
-    refuses: ['2', ['2'], [0], [MAX_BHK + 1], Array(MAX_BHK + 1).fill(2)],
+    refuses: ['2', '', {}, { 2: 2 }, ['2'], [0], [MAX_BHK + 1], Array(MAX_BHK + 1).fill(2)],
   },
   deposit: count(MAX_PRICE),
   furnishing: choice(FURNISHINGS),
@@ -142,13 +154,18 @@ const FIELDS = {
 
 describe('a new draft', () => {
   testFieldValues(async change => {
-    await plant({ [PATH]: null });
+    await seedDocuments({ [PATH]: null });
     await write(as('owner'), { [PATH]: draftDocument(change) });
   }, FIELDS);
 
   test.each(Object.keys(draftDocument()))('needs %s', async field => {
     const partial = without(draftDocument(), field);
     expect(await isAllowed(write(as('owner'), { [PATH]: partial }))).toBe(false);
+  });
+
+  test('cannot reuse a retired id', async () => {
+    await seedDocuments({ 'retiredListings/flat': {} });
+    expect(await isAllowed(write(as('owner'), { [PATH]: draftDocument() }))).toBe(false);
   });
 
   test('has a case above for every detail', () => {
@@ -160,19 +177,19 @@ describe('an edited draft', () => {
   const saved = draftDocument({ createdAt: EARLIER, updatedAt: EARLIER });
 
   testFieldValues(async change => {
-    await plant({ [PATH]: saved });
+    await seedDocuments({ [PATH]: saved });
     await update(as('owner'), PATH, { updatedAt: serverTimestamp(), ...change });
   }, FIELDS);
 
   test('cannot be taken over by a stranger', async () => {
-    await plant({ [PATH]: saved });
+    await seedDocuments({ [PATH]: saved });
     const theirs = draftDocument({ sellerId: 'stranger' });
     expect(await isAllowed(write(as('stranger'), { [PATH]: theirs }))).toBe(false);
   });
 
   test('stays within the limit on expressions with every field filled', async () => {
     const filled = Object.entries(DETAILS).map(([field, { takes }]) => [field, takes.at(-1)]);
-    await plant({ [PATH]: saved });
+    await seedDocuments({ [PATH]: saved });
     const full = draftDocument({ ...Object.fromEntries(filled), createdAt: EARLIER });
     await expect(write(as('owner'), { [PATH]: full })).resolves.toBeUndefined();
   });
