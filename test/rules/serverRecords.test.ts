@@ -24,6 +24,7 @@ for (const collection of [
   'waterChunks',
   'listingEvents',
   'alertMarkers',
+  'retiredBillingKeys',
   'anythingElse',
 ]) {
   describeAccess(collection, record(collection, {}));
