@@ -26,6 +26,18 @@ export const OTHER_BUILDERS = [
   seller(23, 'Ratnagarbha Living', 'builder'),
 ];
 
+const createSeeker = (serial: number, name: string): SampleAccount => ({
+  ...seller(serial, name, null),
+  id: `sample-seeker-${serial}`,
+  roles: ['seeker'],
+});
+
+/** Keyed by the language of their messages. */
+export const OTHER_SEEKERS = {
+  telugu: createSeeker(51, 'Sai Kiran'),
+  hindi: createSeeker(52, 'Pooja Sharma'),
+};
+
 /** Holds whatever `npm run seed` loads. */
 export const TABLE_SELLER = seller(41, 'Imported Listings', 'agent');
 

@@ -1,7 +1,7 @@
 import type { PropertyType } from '../../../domain/listing/details';
 import { DAY, HOUR, type Millis } from '../../../domain/time';
 import { SAMPLE_ACCOUNTS, type SampleAccount } from '../accounts';
-import { createChance } from '../pictures/chance';
+import { createChance, type Chance } from '../pictures/chance';
 import type { ListingPlan } from '../plant/listingPlan';
 import { inventDetails } from './details';
 import { createGallery } from './gallery';
@@ -17,6 +17,8 @@ interface Offer extends Pick<Partial<ListingPlan>, 'status' | 'review' | 'withdr
   market: Market;
   seller: SampleAccount;
   facts?: Partial<Facts>;
+  /** Milliseconds since it reached its status. Random by default. */
+  age?: number;
 }
 
 function marketOf(locality: string, type: PropertyType = 'apartment'): Market {
@@ -62,6 +64,21 @@ const BUDGET_FLATS = [
   budgetFlat('Manikonda', 850, 46_00_000),
 ];
 
+/** The newest live listings. Their markets have enough comparables for "Is the price fair?". */
+const NEWEST_OFFERS: Offer[] = [
+  {
+    seller: agent,
+    market: marketOf('Kondapur'),
+    age: 50 * HOUR,
+    facts: { bhk: 3, areaSqft: 1650, price: 1_53_00_000 },
+  },
+  { seller: owner, market: marketOf('Gachibowli'), age: 55 * HOUR },
+];
+
+/** Only pending listings can be newer than `NEWEST_OFFERS`. */
+const generateAge = (status: ListingPlan['status'], chance: Chance): number =>
+  status === 'pending' ? chance.integer(HOUR, 2 * DAY) : chance.integer(3 * DAY, SAMPLE_PERIOD);
+
 const SAMPLE_SELLERS_OFFERS: Offer[] = [
   { seller: owner, market: marketOf('Alwal', 'house'), facts: RENT },
   { seller: owner, market: marketOf('Miyapur'), status: 'draft', facts: RENT },
@@ -104,20 +121,19 @@ const SAMPLE_SELLERS_OFFERS: Offer[] = [
 
 /** The same listings every time, dated over the four weeks before `now`. */
 export function sampleListings(now: Millis): ListingPlan[] {
-  const offers = [...marketOffers(), ...BUDGET_FLATS, ...SAMPLE_SELLERS_OFFERS];
+  const offers = [...marketOffers(), ...BUDGET_FLATS, ...SAMPLE_SELLERS_OFFERS, ...NEWEST_OFFERS];
   const picturesFor = createGallery(createChance('covers'));
 
-  const plans = offers.map(({ market, facts, status = 'live', ...offer }, index) => {
+  const plans = offers.map(({ market, facts, age, status = 'live', ...offer }, index) => {
     const id = `sample-listing-${index + 1}`;
     const chance = createChance(id);
     const builderName = offer.seller.sellerKind === 'builder' ? offer.seller.name : null;
-    const oldest = status === 'pending' ? 2 * DAY : SAMPLE_PERIOD;
     return {
       ...offer,
       id,
       status,
       details: inventDetails(market, { builderName, ...facts }, chance),
-      at: now - chance.integer(HOUR, oldest),
+      at: now - (age ?? generateAge(status, chance)),
     };
   });
   return plans

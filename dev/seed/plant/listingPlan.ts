@@ -22,6 +22,8 @@ export interface ListingPlan {
   hasVideo?: boolean;
   /** When it reached its status. */
   at: Millis;
+  /** The revision that this submission creates. Defaults to 1. */
+  revision?: number;
   /** What the reviewer found, where not everything passed. */
   review?: Partial<Checks> & { note?: string };
   withdrawReason?: WithdrawReason;

@@ -55,7 +55,7 @@ export async function carryOut(plan: ListingPlan, submission: Submission): Promi
   const reviewer = { ...seller, ...SAMPLE_ACCOUNTS.reviewer };
   await decideListing(context, reviewer, {
     listingId,
-    revision: 1,
+    revision: plan.revision ?? 1,
     verdict: isRejected ? 'reject' : 'approve',
     checks: { ...passedChecks(details), ...found },
     note,

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Message } from '../../../domain/messaging/message';
-import { MINUTE } from '../../../domain/time';
+import { MINUTE, type Millis } from '../../../domain/time';
 import { writeInBatches } from '../../../functions/src/helpers/writeInBatches';
 import type { Member } from '../../../functions/src/services/accounts';
 import { openThread } from '../../../functions/src/services/messaging/openThread';
@@ -12,11 +12,18 @@ interface ThreadPlan {
   listingId: string;
   /** Oldest first. The parties alternate, starting with the buyer. */
   texts: string[];
+  /** Defaults to the current time. */
+  endedAt?: Millis;
 }
 
 /** Stores a conversation in which only the last message is unread, and returns its id. */
-export async function seedThread({ buyer, listingId, texts }: ThreadPlan): Promise<string> {
-  const context = seedContext();
+export async function seedThread({
+  buyer,
+  listingId,
+  texts,
+  endedAt,
+}: ThreadPlan): Promise<string> {
+  const context = seedContext(endedAt);
   const { collections, ports } = context;
   const { threadId } = await openThread(context, buyer, { listingId });
   const sellerId: string = (await collections.threads.doc(threadId).get()).get('sellerId');
