@@ -88,7 +88,7 @@ export function formatMatchesReply(
         formatRateRange(market, toSearchFilters(request).mode, lang),
       ),
     );
-  return `${summary.join(' ')}\n\n${comparisons.join(' ')}`.trim();
+  return [summary.join(' '), ...comparisons].join('\n\n');
 }
 
 export function formatNoMatchReply(request: AdvisorRequest, suggestion: Suggestion | null): string {

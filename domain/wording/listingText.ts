@@ -81,7 +81,7 @@ const composeHindi: Composer = ({
   configurations,
   possession,
 }) => {
-  const offer = isSale ? 'बिक्री के लिए' : 'किराए के लिए';
+  const offer = isSale ? 'बिक्री के लिए' : 'किराये के लिए';
   const furnishings = { unfurnished: 'बिना फ़र्नीचर का', semi: 'सेमी-फ़र्निश्ड', furnished: 'फ़र्निश्ड' };
   return {
     title: `${locality} में ${offer} ${facing ? `${facing} मुखी ` : ''}${kind}`,

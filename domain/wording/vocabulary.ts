@@ -35,7 +35,7 @@ export const VOCABULARY = inEveryLanguage({
     },
   },
   hi: {
-    mode: { sale: 'बिक्री के लिए', rent: 'किराए के लिए' },
+    mode: { sale: 'बिक्री के लिए', rent: 'किराये के लिए' },
     launches: 'नए लॉन्च',
     type: { apartment: 'अपार्टमेंट', villa: 'विला', house: 'स्वतंत्र मकान', plot: 'प्लॉट' },
     furnishing: { unfurnished: 'बिना फ़र्नीचर', semi: 'सेमी-फ़र्निश्ड', furnished: 'फ़र्निश्ड' },

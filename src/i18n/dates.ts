@@ -29,9 +29,9 @@ export function wordAgo(at: Millis, lang: Language): string {
 export const wordDuration = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 
-/** "4:05 PM" */
+/** "4:05 pm". Uses Intl, as visit times do: date-fns has a literary Telugu word for "pm". */
 export const formatTime = (at: Millis, lang: Language): string =>
-  format(at, 'h:mm a', { locale: LOCALES[lang] });
+  new Intl.DateTimeFormat(`${lang}-IN`, { hour: 'numeric', minute: '2-digit' }).format(at);
 
 /** "Today", "Yesterday" or the date. */
 export function formatDay(t: TFunction, at: Millis, lang: Language): string {

@@ -61,7 +61,7 @@ export const dashboard = inEveryLanguage({
     untitled: 'శీర్షిక లేని లిస్టింగ్',
     resume: 'కొనసాగించండి',
     withdraw: 'ఉపసంహరించండి',
-    withdrawText: 'ఇది వెంటనే సెర్చ్ నుంచి పోతుంది. తర్వాత మళ్లీ లిస్ట్ చేయవచ్చు.',
+    withdrawText: 'ఇది వెంటనే శోధన నుంచి పోతుంది. తర్వాత మళ్లీ లిస్ట్ చేయవచ్చు.',
     withdrawReason: 'కారణం',
     withdrawReasons: { sold: 'అమ్ముడైంది', let: 'అద్దెకు ఇచ్చాం', other: 'ఇతరం' },
     weekViews: '7 రోజుల వీక్షణలు',

@@ -88,7 +88,7 @@ export const files = inEveryLanguage({
     either: '{{first}} లేదా {{second}}',
     fromGallery: 'ఫోటో ఎంచుకోండి',
     fromPdf: 'PDF ఎంచుకోండి',
-    photoOrPdf: 'ఫోటో లేదా PDF జోడించండి',
+    photoOrPdf: 'ఫోటో లేదా PDF చేర్చండి',
     states: {
       local: 'అప్‌లోడ్ కోసం వేచి ఉంది',
       uploading: 'అప్‌లోడ్ {{percent}}%',

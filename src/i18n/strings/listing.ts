@@ -143,12 +143,12 @@ export const listing = inEveryLanguage({
     playVideo: 'वीडियो चलाएँ ({{length}})',
     location: 'जगह',
     exactPin: 'यह पिन विक्रेता ने लगाया है।',
-    approximatePin: 'अनुमानित: पिन {{locality}} को दिखाता है, संपत्ति को नहीं।',
+    approximatePin: 'अनुमानित: पिन {{locality}} को दिखाता है, प्रॉपर्टी को नहीं।',
     openMaps: 'मैप में खोलें',
     noMapsApp: 'इस फ़ोन में मैप ऐप नहीं है।',
     confirmed: 'उपलब्धता की पुष्टि: {{when}}',
     share: 'शेयर करें',
-    openInApp: 'Pakka में खोलें:',
+    openInApp: 'पक्का में खोलें:',
   },
   te: {
     title: 'ఆస్తి',
@@ -221,6 +221,6 @@ export const listing = inEveryLanguage({
     noMapsApp: 'ఈ ఫోన్‌లో మ్యాప్ యాప్ లేదు.',
     confirmed: 'లభ్యత నిర్ధారణ: {{when}}',
     share: 'షేర్ చేయండి',
-    openInApp: 'Pakkaలో తెరవండి:',
+    openInApp: 'పక్కాలో తెరవండి:',
   },
 });

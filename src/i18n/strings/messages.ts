@@ -43,7 +43,7 @@ export const messages = inEveryLanguage({
     openers: {
       available: 'क्या यह अभी उपलब्ध है?',
       visit: 'इसे कब देख सकते हैं?',
-      negotiable: 'क्या दाम में गुंजाइश है?',
+      negotiable: 'क्या कीमत में गुंजाइश है?',
     },
     placeholder: 'संदेश लिखें',
     send: 'भेजें',
@@ -60,7 +60,7 @@ export const messages = inEveryLanguage({
     blockedNotice: 'आपने इन्हें ब्लॉक किया है। कोई भी संदेश नहीं भेज सकता।',
     risks: {
       advancePayment: 'घर और काग़ज़ देखे बिना कोई पैसा न दें।',
-      secretCode: 'कोड या PIN किसी को न बताएँ। Pakka चैट में इसे कभी नहीं माँगता।',
+      secretCode: 'कोड या PIN किसी को न बताएँ। पक्का की टीम चैट में इसे कभी नहीं माँगती।',
       qrScan: 'QR कोड स्कैन करने से पैसा जाता है, आता नहीं।',
     },
   },
@@ -80,7 +80,7 @@ export const messages = inEveryLanguage({
     send: 'పంపండి',
     length: '{{max}}లో {{length}} అక్షరాలు',
     tooLong: 'చాలా పొడవుగా ఉంది: {{length}} అక్షరాలు, పరిమితి {{max}}',
-    loadOlder: 'పాత సందేశాలు చూపించు',
+    loadOlder: 'పాత సందేశాలు చూపండి',
     unread: '{{total}} చదవనివి',
     you: 'మీరు',
     deletedUser: 'తొలగించిన వినియోగదారు',
@@ -91,7 +91,7 @@ export const messages = inEveryLanguage({
     blockedNotice: 'మీరు వీరిని బ్లాక్ చేశారు. ఇద్దరూ సందేశాలు పంపలేరు.',
     risks: {
       advancePayment: 'ఇల్లు, పత్రాలు చూడకుండా డబ్బు ఇవ్వకండి.',
-      secretCode: 'కోడ్ లేదా PIN ఎవరికీ చెప్పకండి. Pakka చాట్‌లో ఎప్పుడూ అడగదు.',
+      secretCode: 'కోడ్ లేదా PIN ఎవరికీ చెప్పకండి. పక్కా బృందం చాట్‌లో ఎప్పుడూ అడగదు.',
       qrScan: 'QR కోడ్ స్కాన్ చేస్తే డబ్బు పోతుంది, రాదు.',
     },
   },

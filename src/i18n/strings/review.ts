@@ -148,7 +148,7 @@ export const review = inEveryLanguage({
       papersMissing: 'काग़ज़ अधूरे',
       detailsMismatch: 'विवरण अलग',
       photosUnsuitable: 'ग़लत फ़ोटो',
-      duplicate: 'पहले से सूचीबद्ध',
+      duplicate: 'पहले से लिस्ट है',
     },
     changes: 'क्या बदला',
     changesNote: 'पिछली जाँचें नीचे भरी हुई हैं।',
@@ -158,7 +158,7 @@ export const review = inEveryLanguage({
     after: 'अब',
     signalsTitle: 'इन पर ध्यान दें',
     signals: {
-      sameProperty: 'इसी संपत्ति जैसी दूसरी लिस्टिंग: {{total}}',
+      sameProperty: 'इसी प्रॉपर्टी जैसी दूसरी लिस्टिंग: {{total}}',
       samePhoto: 'इसी फ़ोटो वाली दूसरी लिस्टिंग: {{total}}',
       reraConflict: 'इसी RERA ID पर दूसरे बिल्डर के लॉन्च: {{total}}',
       manyListings: 'इस “मालिक” की {{total}} सक्रिय लिस्टिंग हैं।',
