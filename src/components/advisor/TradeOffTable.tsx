@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { bestIn } from '../../../domain/listing/comparison';
 import type { Listing } from '../../../domain/listing/listing';
 import { wordArea, wordRate, wordRupees } from '../../../domain/wording/figures';
@@ -32,6 +32,14 @@ export default function TradeOffTable({ listings, getNumber }: Props): ReactElem
       <Words type="smallStrong" role="heading">
         {t('advisor.tradeOffs')}
       </Words>
+      <Row gap="xs">
+        <View style={styles.number} />
+        {COLUMNS.map(field => (
+          <Words key={field} type="caption" color="muted" centered style={styles.columnHeader}>
+            {t(`listing.fields.${field}`)}
+          </Words>
+        ))}
+      </Row>
       {listings.map((listing, index) => (
         <Row key={listing.id} gap="xs">
           <Words type="smallStrong" style={styles.number}>
@@ -47,7 +55,7 @@ export default function TradeOffTable({ listings, getNumber }: Props): ReactElem
                 centered
                 style={[styles.cell, isBest && styles.best]}>
                 {formatCells(listing)[field]}
-                {isBest && ' ★'}
+                {isBest && '\u00a0★'}
               </Words>
             );
           })}
@@ -59,6 +67,7 @@ export default function TradeOffTable({ listings, getNumber }: Props): ReactElem
 
 const styles = StyleSheet.create({
   number: { minWidth: theme.space.md },
+  columnHeader: { flex: 1 },
   cell: {
     flex: 1,
     alignSelf: 'stretch',

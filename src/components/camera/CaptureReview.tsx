@@ -7,7 +7,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../hooks/useToast';
 import type { PickedFile } from '../../services/device';
 import ActionButton from '../kit/ActionButton';
-import Row from '../kit/Row';
+import ButtonRow from '../kit/ButtonRow';
 import ZoomablePicture from '../kit/ZoomablePicture';
 
 interface Props {
@@ -36,7 +36,7 @@ export default function CaptureReview({
         label={t(`files.kinds.${mode}`)}
         onError={() => toast.warning(t('common.loadFailed'))}
       />
-      <Row style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         <ActionButton
           fill
           look="quiet"
@@ -46,7 +46,7 @@ export default function CaptureReview({
           onPress={onRetake}
         />
         <ActionButton fill icon="checkmark" label={t('camera.keep')} busy={busy} onPress={onKeep} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
@@ -40,14 +40,17 @@ export default function HistoryList<Item extends HistoryRow>({
 
   // Once the user has dragged the list, it stays where they put it until there is a new anchor.
   const releasedAnchorId = useRef<string>(undefined);
-  const renderAnchoredItem: ListRenderItem<Item> = info => {
-    const index = items.findIndex(({ id }) => id === anchorId);
-    const scrollToAnchor = (): unknown =>
-      info.index >= index &&
-      releasedAnchorId.current !== anchorId &&
-      listRef.current?.scrollToIndex({ index, animated: true });
-    return <View onLayout={scrollToAnchor}>{renderItem(info)}</View>;
+  const anchorIndex = items.findIndex(({ id }) => id === anchorId);
+  const scrollToAnchor = (): void => {
+    if (anchorIndex < 0 || releasedAnchorId.current === anchorId) return;
+    void listRef.current?.scrollToIndex({ index: anchorIndex, animated: true });
   };
+  const renderAnchoredItem: ListRenderItem<Item> = info => (
+    <View onLayout={() => info.index >= anchorIndex && scrollToAnchor()}>{renderItem(info)}</View>
+  );
+  // An anchor far below the viewport is not rendered, so it fires no layout event.
+  const handleAnchorChange = useEffectEvent(scrollToAnchor);
+  useEffect(() => handleAnchorChange(), [anchorId]);
 
   if (items.length === 0)
     return <Scroller>{history.rows ? empty : <NotLoaded query={history.query} />}</Scroller>;

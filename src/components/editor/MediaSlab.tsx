@@ -8,7 +8,7 @@ import AttachmentRow from '../files/AttachmentRow';
 import PhotoGrid from '../files/PhotoGrid';
 import Field from '../form/Field';
 import ActionButton from '../kit/ActionButton';
-import Row from '../kit/Row';
+import ButtonRow from '../kit/ButtonRow';
 import Slab from '../kit/Slab';
 
 interface Props {
@@ -31,7 +31,7 @@ export default function MediaSlab({ kind, editor }: Props): ReactElement {
         items.map(video => <AttachmentRow key={video.id} attachment={video} />)
       )}
       <Field error={isLacking ? t('problems.photoCount') : undefined}>
-        <Row wrap>
+        <ButtonRow>
           <ActionButton
             fill
             look="quiet"
@@ -49,7 +49,7 @@ export default function MediaSlab({ kind, editor }: Props): ReactElement {
             disabled={isFull}
             onPress={() => addFromGallery(kind)}
           />
-        </Row>
+        </ButtonRow>
       </Field>
     </Slab>
   );

@@ -4,8 +4,8 @@ import { useListingEditor } from '../../hooks/useListingEditor';
 import { STEPS } from '../../services/listingGaps';
 import type { Draft } from '../../store/slices/draftsSlice';
 import ActionButton from '../kit/ActionButton';
+import ButtonRow from '../kit/ButtonRow';
 import Page from '../kit/Page';
-import Row from '../kit/Row';
 import Scroller from '../kit/Scroller';
 import Words from '../kit/Words';
 import FiguresStep from './FiguresStep';
@@ -26,7 +26,7 @@ export default function Stepper({ draft }: { draft: Draft }): ReactElement {
   const StepForm = STEP_FORMS[step];
   const earlier = STEPS[STEPS.indexOf(step) - 1];
   const footer = (
-    <Row>
+    <ButtonRow>
       {earlier && (
         <ActionButton look="quiet" label={t('editor.previous')} onPress={() => goTo(earlier)} />
       )}
@@ -35,7 +35,7 @@ export default function Stepper({ draft }: { draft: Draft }): ReactElement {
         label={t(step === 'files' ? 'editor.preview' : 'common.next')}
         onPress={editor.next}
       />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Page title={t(draft.submitted ? 'editor.editTitle' : 'editor.newTitle')} footer={footer}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Flag } from '../../../domain/flags';
 import { useListingQuery } from '../../store/api/searchApi';
 import ActionButton from '../kit/ActionButton';
-import Row from '../kit/Row';
+import ButtonRow from '../kit/ButtonRow';
 import Slab from '../kit/Slab';
 import Words from '../kit/Words';
 import ListingRow from '../listing/ListingRow';
@@ -51,7 +51,7 @@ export default function FlagCard({ flag, onDismiss, onSanction }: Props): ReactE
           {text}
         </Words>
       ))}
-      <Row wrap>
+      <ButtonRow>
         <ActionButton
           fill
           needsNetwork
@@ -70,7 +70,7 @@ export default function FlagCard({ flag, onDismiss, onSanction }: Props): ReactE
               onPress={() => onSanction(action)}
             />
           ))}
-      </Row>
+      </ButtonRow>
     </Slab>
   );
 }

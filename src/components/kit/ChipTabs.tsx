@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { theme } from '../../constants/theme';
+import { theme, type ColorName } from '../../constants/theme';
 import Chip from './Chip';
 import type { ChoiceProps } from './choiceProps';
 import Strip from './Strip';
+
+interface Props<Value> extends ChoiceProps<Value> {
+  /** The background of an unselected chip. */
+  ground?: ColorName;
+}
 
 /** Chooses what a list shows. It reaches through the list's padding to the edges of the screen. */
 export default function ChipTabs<Value extends string | number>({
@@ -12,7 +17,8 @@ export default function ChipTabs<Value extends string | number>({
   labelOf,
   chosen,
   onChoose,
-}: ChoiceProps<Value>): ReactElement {
+  ground = 'slab',
+}: Props<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.tabs}>
       <Strip>
@@ -20,7 +26,7 @@ export default function ChipTabs<Value extends string | number>({
           <Chip
             key={value}
             role="radio"
-            ground="slab"
+            ground={ground}
             label={labelOf(value)}
             selected={value === chosen}
             onPress={() => onChoose(value)}

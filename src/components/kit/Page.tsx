@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
+import { useSize } from '../../hooks/useSize';
 import Column from './Column';
 import RoundButton from './RoundButton';
 import Row from './Row';
@@ -33,11 +34,13 @@ export default function Page({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const [actionsSize, measureActions] = useSize();
   const bottom = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.page}>
       <Row style={[styles.bar, { paddingTop: insets.top + theme.space.sm }]}>
-        <View style={styles.side}>
+        {/* As wide as the actions, which centres the title. */}
+        <View style={[styles.side, styles.backSide, { width: actionsSize.width }]}>
           {!isTab && (
             <RoundButton
               icon="chevron-back"
@@ -49,7 +52,9 @@ export default function Page({
         <Words type="section" role="heading" centered numberOfLines={2} style={styles.title}>
           {title}
         </Words>
-        <View style={styles.side}>{action}</View>
+        <View style={styles.side} onLayout={measureActions}>
+          {action}
+        </View>
       </Row>
       <Column fill style={!footer && { paddingBottom: bottom }}>
         {children}
@@ -72,7 +77,9 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.slab,
   },
   side: { flexDirection: 'row', minWidth: theme.size.target, minHeight: theme.size.target },
-  title: { flex: 1 },
+  // Shrinks before the title does, so that centring never truncates a long title.
+  backSide: { flexShrink: 1000 },
+  title: { flexGrow: 1 },
   footer: {
     paddingHorizontal: theme.space.lg,
     paddingTop: theme.space.md,

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
+import ButtonRow from './ButtonRow';
 import RoundButton from './RoundButton';
 import Row from './Row';
 import Words from './Words';
@@ -44,7 +45,7 @@ export default function Sheet({ title, onClose, children, footer, tall }: Props)
         <Animated.View style={[styles.sheet, tall && styles.tall, clearOfBars, !isStill && RISING]}>
           <View style={styles.handle} />
           <Row style={styles.head}>
-            <Words type="section" role="heading" centered style={styles.title}>
+            <Words type="section" role="heading" centered numberOfLines={2} style={styles.title}>
               {title}
             </Words>
             <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -52,7 +53,7 @@ export default function Sheet({ title, onClose, children, footer, tall }: Props)
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <Row style={styles.footer}>{footer}</Row>}
+          {footer && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

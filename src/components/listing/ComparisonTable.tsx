@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { bestIn } from '../../../domain/listing/comparison';
 import type { Listing } from '../../../domain/listing/listing';
 import { wordPrice, wordRate } from '../../../domain/wording/figures';
@@ -18,6 +18,7 @@ import TableCell from './TableCell';
 
 // prettier-ignore
 const ROWS = ['builderName', 'locality', 'possessionDate', 'pricePerSqft', 'price', 'areaSqft', 'configurations', 'reraId'] as const;
+const COLUMN_WIDTH = 136;
 
 interface Props {
   listings: Listing[];
@@ -29,6 +30,9 @@ export default function ComparisonTable({ listings, onRemove }: Props): ReactEle
   const { t } = useTranslation();
   const lang = useLanguage();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  // Grows with the text, so that a RERA ID stays on one line.
+  const columnStyle = [styles.column, { width: COLUMN_WIDTH * fontScale }];
 
   const valueOf = (listing: Listing, field: (typeof ROWS)[number]): string => {
     if (field === 'pricePerSqft') return wordRate(listing, lang);
@@ -41,7 +45,7 @@ export default function ComparisonTable({ listings, onRemove }: Props): ReactEle
       <Column gap="xs" style={styles.rows}>
         <Row top gap="xs">
           {listings.map(listing => (
-            <View key={listing.id} style={styles.column}>
+            <View key={listing.id} style={columnStyle}>
               <Tappable onPress={() => navigation.navigate('Listing', { listingId: listing.id })}>
                 <Cover listing={listing} style={styles.cover} />
                 <Words type="smallStrong" numberOfLines={3} style={styles.title}>
@@ -66,7 +70,7 @@ export default function ComparisonTable({ listings, onRemove }: Props): ReactEle
                 label={t(`listing.fields.${field}`)}
                 value={valueOf(listing, field)}
                 isBest={!!bestIn(field, listings)[index]}
-                style={styles.column}
+                style={columnStyle}
               />
             ))}
           </Row>
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
   table: { flexGrow: 0, borderRadius: theme.radius.slab, backgroundColor: theme.colors.slab },
   content: { flexGrow: 1, padding: theme.space.md },
   rows: { flexGrow: 1 },
-  column: { flexGrow: 1, width: 136 },
+  column: { flexGrow: 1 },
   cover: { height: 96, borderRadius: theme.radius.tile },
   title: { margin: theme.space.sm },
   remove: { position: 'absolute', top: 2, right: 2 },

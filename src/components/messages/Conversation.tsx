@@ -11,6 +11,7 @@ import { useConversation } from '../../hooks/useConversation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useListing } from '../../hooks/useListing';
 import { useOnline } from '../../hooks/useOnline';
+import ChatHeader from '../chat/ChatHeader';
 import Composer from '../chat/Composer';
 import HistoryList from '../chat/HistoryList';
 import Chip from '../kit/Chip';
@@ -51,12 +52,14 @@ export default function Conversation({ thread, isBlocked }: Props): ReactElement
 
   return (
     <>
-      <Tappable
-        onPress={() => navigation.navigate('Listing', { listingId: thread.listingId })}
-        style={styles.listing}>
-        <SnapshotLine listing={thread.listing} note={isGone ? t('listing.gone') : price} />
-      </Tappable>
-      {thread.lastMessage && <VisitBar thread={thread} canSchedule={!closedReason && !isGone} />}
+      <ChatHeader>
+        <Tappable
+          onPress={() => navigation.navigate('Listing', { listingId: thread.listingId })}
+          style={styles.listing}>
+          <SnapshotLine listing={thread.listing} note={isGone ? t('listing.gone') : price} />
+        </Tappable>
+        {thread.lastMessage && <VisitBar thread={thread} canSchedule={!closedReason && !isGone} />}
+      </ChatHeader>
       <HistoryList
         history={history}
         items={messages}

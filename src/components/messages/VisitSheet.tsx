@@ -31,6 +31,7 @@ export default function VisitSheet({ onPropose, onClose }: Props): ReactElement 
       onConfirm={() => onPropose(selectedSlot)}
       onClose={onClose}>
       <ChipTabs
+        ground="tile"
         label={t('visit.day')}
         values={[...days.keys()]}
         labelOf={index => formatIndianTime(days[index]?.[0] ?? 0, lang, 'day')}

@@ -6,9 +6,9 @@ import { isWaterFlagged } from '../../../domain/water/screening';
 import { useListingReview } from '../../hooks/useListingReview';
 import type { Dossier } from '../../services/listings';
 import ActionButton from '../kit/ActionButton';
+import ButtonRow from '../kit/ButtonRow';
 import Page from '../kit/Page';
 import RefusalNotice from '../kit/RefusalNotice';
-import Row from '../kit/Row';
 import Scroller from '../kit/Scroller';
 import Slab from '../kit/Slab';
 import DetailsSlab from '../listing/DetailsSlab';
@@ -32,7 +32,7 @@ export default function ListingCase({
   const footer = (
     <>
       <RefusalNotice error={review.error} />
-      <Row>
+      <ButtonRow>
         <ActionButton
           fill
           needsNetwork
@@ -48,7 +48,7 @@ export default function ListingCase({
           disabled={review.sending || review.hasFailedCheck}
           onPress={() => review.decide('approve')}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

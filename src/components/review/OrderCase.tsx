@@ -13,10 +13,10 @@ import type { Dossier } from '../../services/listings';
 import { useDeclineOrderMutation, useRecordFindingsMutation } from '../../store/api/reportApi';
 import { findingDraftChanged } from '../../store/slices/findingDraftsSlice';
 import ActionButton from '../kit/ActionButton';
+import ButtonRow from '../kit/ButtonRow';
 import Notice from '../kit/Notice';
 import Page from '../kit/Page';
 import RefusalNotice from '../kit/RefusalNotice';
-import Row from '../kit/Row';
 import Scroller from '../kit/Scroller';
 import Words from '../kit/Words';
 import Headline from '../listing/Headline';
@@ -58,7 +58,7 @@ export default function OrderCase({ orderId, dossier, earlier }: Props): ReactEl
   const footer = (
     <>
       <RefusalNotice error={error} />
-      <Row>
+      <ButtonRow>
         <ActionButton
           fill
           needsNetwork
@@ -73,7 +73,7 @@ export default function OrderCase({ orderId, dossier, earlier }: Props): ReactEl
           busy={isLoading}
           onPress={sendFindings}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

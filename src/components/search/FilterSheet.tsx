@@ -5,6 +5,7 @@ import { toggled } from '../../../domain/lists';
 import { groupDigits } from '../../../domain/money';
 import { budgetSchema } from '../../../domain/search/budget';
 import { BHK_BANDS, NO_FILTERS, type SearchFilters } from '../../../domain/search/filters';
+import { wordRupees } from '../../../domain/wording/figures';
 import { wordBand } from '../../../domain/wording/filters';
 import { useFilters } from '../../hooks/useFilters';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -24,8 +25,8 @@ import LocalitiesField from './LocalitiesField';
 
 const BOUNDS = ['minPrice', 'maxPrice'] as const;
 const EXAMPLES = {
-  sale: { minPrice: '40 lakh', maxPrice: '1.2 cr' },
-  rent: { minPrice: '15k', maxPrice: '30,000' },
+  sale: { minPrice: 40_00_000, maxPrice: 1_20_00_000 },
+  rent: { minPrice: 15_000, maxPrice: 30_000 },
 };
 
 const asTyped = (rupees: number | null): string => (rupees ? groupDigits(rupees) : '');
@@ -77,7 +78,7 @@ export default function FilterSheet({ onClose }: { onClose: () => void }): React
               control={budget.control}
               name={bound}
               label={t(`search.${bound}`)}
-              placeholder={EXAMPLES[mode][bound]}
+              placeholder={wordRupees(EXAMPLES[mode][bound], lang)}
               hint={echoRupees(budget.watch(bound), lang)}
               autoCorrect={false}
             />

@@ -5,8 +5,8 @@ import { localityLabel } from '../../../domain/localities/localities';
 import type { DraftSummary } from '../../hooks/useHoldings';
 import { useLanguage } from '../../hooks/useLanguage';
 import ActionButton from '../kit/ActionButton';
+import ButtonRow from '../kit/ButtonRow';
 import Column from '../kit/Column';
-import Row from '../kit/Row';
 import Slab from '../kit/Slab';
 import Words from '../kit/Words';
 import StatusPill from '../listing/StatusPill';
@@ -31,7 +31,7 @@ export default function DraftCard({ draft, onDelete }: Props): ReactElement {
           </Words>
         )}
       </Column>
-      <Row>
+      <ButtonRow>
         <ActionButton look="quiet" label={t('common.delete')} onPress={onDelete} />
         <ActionButton
           fill
@@ -39,7 +39,7 @@ export default function DraftCard({ draft, onDelete }: Props): ReactElement {
           label={t('dashboard.resume')}
           onPress={() => navigation.navigate('ListingEditor', { listingId: draft.id })}
         />
-      </Row>
+      </ButtonRow>
     </Slab>
   );
 }

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../../domain/listing/listing';
+import { groupDigits } from '../../../domain/money';
 import { describeRejection } from '../../../domain/wording/rejection';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { discardDraft } from '../../store/effects/drafts';
 import ActionButton from '../kit/ActionButton';
+import ButtonRow from '../kit/ButtonRow';
 import MenuRow from '../kit/MenuRow';
 import Notice from '../kit/Notice';
-import Row from '../kit/Row';
 import Slab from '../kit/Slab';
 import ListingRow from '../listing/ListingRow';
 import StatusPill from '../listing/StatusPill';
@@ -46,16 +47,18 @@ export default function HoldingCard({ listing, onMore }: Props): ReactElement {
           />
         </Notice>
       )}
-      {!!listing.publishedAt && <Interest listing={listing} />}
-      {listing.enquiryCount > 0 && (
-        <MenuRow
-          icon="chatbubbles-outline"
-          tone="good"
-          label={t('messages.enquiries')}
-          onPress={() => navigation.navigate('Enquiries', { listingId })}
-        />
+      {!!listing.publishedAt && (
+        <>
+          <Interest listing={listing} />
+          <MenuRow
+            icon="chatbubbles-outline"
+            tone={listing.enquiryCount > 0 ? 'good' : undefined}
+            label={t('dashboard.enquiries', { total: groupDigits(listing.enquiryCount) })}
+            onPress={() => navigation.navigate('Enquiries', { listingId })}
+          />
+        </>
       )}
-      <Row>
+      <ButtonRow>
         <ActionButton
           fill
           look="quiet"
@@ -70,7 +73,7 @@ export default function HoldingCard({ listing, onMore }: Props): ReactElement {
           label={t('common.more')}
           onPress={onMore}
         />
-      </Row>
+      </ButtonRow>
     </Slab>
   );
 }

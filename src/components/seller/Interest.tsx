@@ -34,14 +34,9 @@ export default function Interest({ listing }: { listing: Listing }): ReactElemen
           />
         </Column>
       </Row>
-      <Row wrap spread>
-        <Words type="smallStrong">
-          {t('dashboard.allViews', { total: groupDigits(listing.viewCount) })}
-        </Words>
-        <Words type="smallStrong">
-          {t('dashboard.enquiries', { total: groupDigits(listing.enquiryCount) })}
-        </Words>
-      </Row>
+      <Words type="smallStrong">
+        {t('dashboard.allViews', { total: groupDigits(listing.viewCount) })}
+      </Words>
     </Column>
   );
 }

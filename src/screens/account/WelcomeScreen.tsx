@@ -8,9 +8,9 @@ import FormCheck from '../../components/form/FormCheck';
 import FormChoices from '../../components/form/FormChoices';
 import FormText from '../../components/form/FormText';
 import ActionButton from '../../components/kit/ActionButton';
+import ButtonRow from '../../components/kit/ButtonRow';
 import Column from '../../components/kit/Column';
 import RefusalNotice from '../../components/kit/RefusalNotice';
-import Row from '../../components/kit/Row';
 import Words from '../../components/kit/Words';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -53,7 +53,7 @@ export default function WelcomeScreen(): ReactElement {
         <LegalLinks />
       </Column>
       <RefusalNotice error={error} />
-      <Row>
+      <ButtonRow>
         <ActionButton
           fill
           look="quiet"
@@ -67,7 +67,7 @@ export default function WelcomeScreen(): ReactElement {
           busy={isLoading || isSuccess}
           onPress={handleSubmit(profile => createProfile({ ...profile, lang }))}
         />
-      </Row>
+      </ButtonRow>
     </DuskPanel>
   );
 }

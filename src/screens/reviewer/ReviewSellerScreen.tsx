@@ -4,10 +4,10 @@ import { MAX_REASON_LENGTH } from '../../../domain/listing/review';
 import PaperRows from '../../components/files/PaperRows';
 import TextField from '../../components/form/TextField';
 import ActionButton from '../../components/kit/ActionButton';
+import ButtonRow from '../../components/kit/ButtonRow';
 import FactTiles from '../../components/kit/FactTiles';
 import Page from '../../components/kit/Page';
 import RefusalNotice from '../../components/kit/RefusalNotice';
-import Row from '../../components/kit/Row';
 import Scroller from '../../components/kit/Scroller';
 import Slab from '../../components/kit/Slab';
 import { useToast } from '../../hooks/useToast';
@@ -36,7 +36,7 @@ export default function ReviewSellerScreen({
   const footer = (
     <>
       <RefusalNotice error={error} />
-      <Row>
+      <ButtonRow>
         {VERDICTS.map(verdict => (
           <ActionButton
             key={verdict}
@@ -48,7 +48,7 @@ export default function ReviewSellerScreen({
             onPress={() => decide(verdict)}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </>
   );
 

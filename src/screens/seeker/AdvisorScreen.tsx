@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_TURN_LENGTH, type AdvisorTurn } from '../../../domain/advisor/turn';
 import { LANGUAGES, type Language } from '../../../domain/language';
 import AdvisorIntro from '../../components/advisor/AdvisorIntro';
@@ -8,6 +8,7 @@ import CorrectionSheet from '../../components/advisor/CorrectionSheet';
 import MicButton from '../../components/advisor/MicButton';
 import TurnRow from '../../components/advisor/TurnRow';
 import VoiceStatus from '../../components/advisor/VoiceStatus';
+import ChatHeader from '../../components/chat/ChatHeader';
 import Composer from '../../components/chat/Composer';
 import HistoryList from '../../components/chat/HistoryList';
 import FlagSheet from '../../components/flags/FlagSheet';
@@ -45,7 +46,7 @@ export default function AdvisorScreen(): ReactElement {
 
   return (
     <Page isTab title={t('common.tabs.Advisor')} action={clearButton}>
-      <View style={styles.languages}>
+      <ChatHeader style={styles.languages}>
         <ChipTabs
           label={t('profile.language')}
           values={LANGUAGE_CHOICES}
@@ -53,7 +54,7 @@ export default function AdvisorScreen(): ReactElement {
           chosen={lang ?? 'auto'}
           onChoose={choice => setLang(choice === 'auto' ? null : choice)}
         />
-      </View>
+      </ChatHeader>
       <HistoryList
         history={history}
         items={turns}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { getExactRate } from '../../../domain/pricing/marketRates';
 import { wordKind } from '../../../domain/wording/figures';
 import AgeNotice from '../../components/kit/AgeNotice';
+import ButtonRow from '../../components/kit/ButtonRow';
 import NotLoaded from '../../components/kit/NotLoaded';
 import Page from '../../components/kit/Page';
-import Row from '../../components/kit/Row';
 import Scroller from '../../components/kit/Scroller';
 import Signpost from '../../components/kit/Signpost';
 import ChecksSlab from '../../components/listing/ChecksSlab';
@@ -52,10 +52,10 @@ export default function ListingScreen({ route }: ScreenProps<'Listing'>): ReactE
   const isLive = listing.status === 'live';
   const isOwn = listing.sellerId === userId;
   const actions = (listing.isNewLaunch || !isOwn) && (
-    <Row>
+    <ButtonRow>
       {listing.isNewLaunch && <CompareButton listing={listing} />}
       {!isOwn && <MessageSellerButton listingId={listingId} />}
-    </Row>
+    </ButtonRow>
   );
   return (
     <Page

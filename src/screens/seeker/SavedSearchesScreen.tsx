@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { SavedSearch } from '../../../domain/search/savedSearch';
 import { wordFilters } from '../../../domain/wording/filters';
 import ActionButton from '../../components/kit/ActionButton';
+import ButtonRow from '../../components/kit/ButtonRow';
 import CardList from '../../components/kit/CardList';
 import Page from '../../components/kit/Page';
-import Row from '../../components/kit/Row';
 import Signpost from '../../components/kit/Signpost';
 import Slab from '../../components/kit/Slab';
 import SwitchRow from '../../components/kit/SwitchRow';
@@ -60,7 +60,7 @@ export default function SavedSearchesScreen({
               disabled={!isOnline}
               onToggle={() => toast.outcome(storeSearch({ ...search, isMuted: !search.isMuted }))}
             />
-            <Row>
+            <ButtonRow>
               <ActionButton
                 fill
                 needsNetwork
@@ -69,7 +69,7 @@ export default function SavedSearchesScreen({
                 onPress={() => toast.outcome(deleteSearch(search))}
               />
               <ActionButton fill label={t('search.show')} onPress={() => showResults(search)} />
-            </Row>
+            </ButtonRow>
           </Slab>
         )}
       />
