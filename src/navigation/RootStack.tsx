@@ -29,6 +29,7 @@ import PaperScreen from '../screens/seller/PaperScreen';
 import SellerDashboardScreen from '../screens/seller/SellerDashboardScreen';
 import SellerVerificationScreen from '../screens/seller/SellerVerificationScreen';
 import LinkHandler from './LinkHandler';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { Routes } from './routes';
 import Tabs from './Tabs';
 
@@ -78,7 +79,7 @@ export default function RootStack(): ReactElement {
         ref={container}
         onReady={() => setReadyUserId(profile?.id)}
         documentTitle={{ enabled: false }}>
-        <Navigator screenOptions={{ headerShown: false }}>
+        <Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
           {!userId && <Screen name="SignIn" component={SignInScreen} />}
           {!!userId && profile === undefined && <Screen name="Arrival" component={ArrivalScreen} />}
           {profile === null && <Screen name="Welcome" component={WelcomeScreen} />}

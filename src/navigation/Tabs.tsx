@@ -10,6 +10,7 @@ import AdvisorScreen from '../screens/seeker/AdvisorScreen';
 import SearchScreen from '../screens/seeker/SearchScreen';
 import ShortlistScreen from '../screens/seeker/ShortlistScreen';
 import { useInboxQuery } from '../store/api/messageApi';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -21,7 +22,10 @@ export default function Tabs(): ReactElement {
   const { data: threads = [] } = useInboxQuery({ userId, limit: INBOX_PAGE_SIZE });
   const unreadCount = threads.reduce((sum, thread) => sum + getUnreadCount(thread, userId), 0);
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={drawTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={SearchScreen} />
       <Tab.Screen name="Shortlist" component={ShortlistScreen} />
       <Tab.Screen name="Advisor" component={AdvisorScreen} />

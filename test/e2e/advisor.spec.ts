@@ -42,7 +42,7 @@ test('6: a spoken Telugu request gets a Telugu reply within budget @acceptance',
   await phone.page.mouse.up();
   await phone.sees('యాభై లక్షల లోపు', 'మీరు అడిగింది', 'గరిష్ఠం ₹50 లక్షలు');
   await expect(phone.all('advised-listing')).toHaveText([/₹48 lakh/, /₹42 lakh/, /₹45.5 lakh/]);
-  await phone.inspect('advisor-reply');
+  await phone.inspectRoute('Advisor');
   await phone.all('trade-offs').scrollIntoViewIfNeeded();
   await phone.inspect('advisor-table');
 });
@@ -84,6 +84,15 @@ test('the suggested change leads to matches', async ({ newPhone }) => {
   await sendRequest(phone, 'is there any court case on it?');
   await phone.sees('I cannot give a legal opinion.', 'Ownership checked');
   await phone.inspect('advisor-legal');
+});
+
+test('a follow-up to a long reply scrolls into view', async ({ newPhone }) => {
+  const { phone } = await openAdvisor(newPhone, { viewport: { width: 320, height: 400 } });
+  await sendRequest(phone, '2bhk in gachibowli under 80L');
+  await expect(phone.all('advised-listing')).toHaveCount(4);
+  await expect(phone.text('2bhk in gachibowli under 80L')).toBeInViewport();
+  await sendRequest(phone, 'under 40L');
+  await expect(phone.text('No verified listing matches')).toBeInViewport();
 });
 
 test('the history survives a restart, marks a withdrawn card, and can be cleared', async ({

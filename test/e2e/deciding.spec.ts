@@ -56,7 +56,7 @@ test("the advisor's search can be saved, alerts once, and can be muted and delet
   await phone.tap('2 BHK in Kondapur under 1 crore');
   await phone.tap('Save search');
   await phone.tap('Search saved');
-  await phone.inspect('saved-searches');
+  await phone.inspectRoute('SavedSearches');
   await plantListing({ seller: await anOwner(), details: FLAT });
   await expect(phone.all('push-banner')).toContainText('New match for your saved search');
   await phone.control('switch', 'Notify me').click();

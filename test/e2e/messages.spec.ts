@@ -20,10 +20,11 @@ test('4: a first message pushes to the seller and counts one enquiry @acceptance
   await seller.tap('Dismiss');
 
   await seller.tab('1 unread Messages');
-  await seller.inspect('inbox');
+  await seller.inspectRoute('Messages');
   await openDashboard(seller);
-  await seller.sees('Enquiries: 1');
-  await seller.tap('Enquiries');
+  await seller.tap('Enquiries: 1');
+  await seller.sees('Ananya Rao');
+  await seller.inspectRoute('Enquiries');
   await seller.tap(/^Ananya Rao/);
   await expect(buyer.control('img', 'Read')).toBeVisible();
 });
@@ -32,7 +33,7 @@ test('a reply that asks for an advance arrives with a warning', async ({ newPhon
   const { buyer, seller } = await startConversation(newPhone, 'ఈ శనివారం చూడవచ్చా? 🙏');
   await sendMessage(seller, 'Yes. Pay a <b>₹10,000</b> advance first.');
   await buyer.sees('Pay a <b>₹10,000</b> advance', 'Pay nothing before you have seen the home');
-  await buyer.inspect('thread');
+  await buyer.inspectRoute('Thread');
 });
 
 test('a send whose response is lost gives one message, one enquiry and one push after Retry', async ({
@@ -73,6 +74,22 @@ test('offline, sending is disabled and the text is kept', async ({ newPhone }) =
   await expect(buyer.field('Write a message')).toHaveValue('Half a question');
 });
 
+test('a thread in the inbox opens offline', async ({ newPhone }) => {
+  const buyer = await aSeeker();
+  const { listingId } = await plantListing({
+    seller: await anOwner(),
+    details: { locality: 'Kondapur', bhk: 2 },
+  });
+  await seedThread({ buyer, listingId, texts: ['Which gate?', 'The second gate.'] });
+  const phone = await newPhone(buyer);
+  await phone.tab('Messages');
+  await phone.sees('Srinivas Reddy');
+  await phone.setOffline(true);
+  await phone.tap(/^Srinivas Reddy/);
+  await expect(phone.all('screen-Thread')).toContainText('2 BHK Apartment · Kondapur');
+  await phone.inspect('thread-offline');
+});
+
 test('a blocked user cannot write until unblocked', async ({ newPhone }) => {
   const { buyer, seller } = await startConversation(newPhone);
   await seller.tap('More');
@@ -84,6 +101,8 @@ test('a blocked user cannot write until unblocked', async ({ newPhone }) => {
   await seller.back();
   await seller.tab('Profile');
   await seller.tap('Blocked users');
+  await seller.sees('Unblock');
+  await seller.inspectRoute('BlockedUsers');
   await seller.tap('Unblock');
   await seller.sees('You have not blocked anyone');
   await buyer.tap('Retry');

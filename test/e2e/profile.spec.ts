@@ -14,7 +14,7 @@ async function deleteOwnAccount(phone) {
   await phone.tab('Profile');
   await phone.tap('Delete account');
   await expect(phone.button('Delete for ever')).toBeDisabled();
-  await phone.inspect('delete-account');
+  await phone.inspectRoute('DeleteAccount');
   await phone.type('Type DELETE to confirm', 'DELETE');
   const finished = phone.page.waitForResponse(/deleteAccount/);
   await phone.tap('Delete for ever');

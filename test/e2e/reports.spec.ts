@@ -64,17 +64,17 @@ test('8: a bought report has four sections and a score, and is charged once @acc
     await finding.getByRole('textbox', { name: 'Source' }).fill('Sub-Registrar');
   }
   await reviewer.field('Note for the buyer').first().fill('The 1998 deed is a <copy>.');
-  await reviewer.inspect('report-desk');
+  await reviewer.inspectRoute('ReviewOrder');
   await reviewer.tap('Send report');
 
   await buyer.all('push-banner').click();
   await expect(buyer.control('img', 'Trust Score: 94 / 100')).toBeVisible();
-  await buyer.inspect('report-ready');
+  await buyer.inspectRoute('TitleReport');
   await buyer.back();
   await buyer.tap(/^Full title report/);
   await buyer.tap('Open the PDF');
   await expect(buyer.page.locator('canvas').first()).toBeVisible();
-  await buyer.inspect('report-pdf');
+  await buyer.inspectRoute('ReportPdf');
   const download = buyer.page.waitForEvent('download');
   await buyer.tap('Save the PDF');
 
@@ -116,7 +116,7 @@ test('where only the customer can ask, the refund shows once the store confirms 
 
   await buyer.all('push-banner').click();
   await buyer.sees('Your store refunds only when you ask.');
-  await buyer.inspect('my-reports');
+  await buyer.inspectRoute('MyReports');
   await changeLastPayment('refunded');
   await buyer.sees('Your payment was refunded.');
 });

@@ -52,7 +52,7 @@ test('filters, sorting, chips and recent searches', async ({ newPhone }) => {
   await phone.tick('3');
   await phone.tap('Show homes');
   await showsPrices(phone, '₹48 lakh');
-  await phone.inspect('home');
+  await phone.inspectRoute('Home');
 
   await phone.tap('Remove Up to ₹50 lakh');
   await showsPrices(phone, '₹1.2 crore', '₹48 lakh');
@@ -122,7 +122,7 @@ test('the detail screen shows the facts, zooms, plays its video and counts one v
     'Approximate',
   );
   await phone.lacks(/^Facing$/);
-  await phone.inspect('listing');
+  await phone.inspectRoute('Listing');
   await phone.button('Open in Maps').scrollIntoViewIfNeeded();
   await phone.inspect('listing-map');
 
@@ -135,7 +135,7 @@ test('the detail screen shows the facts, zooms, plays its video and counts one v
       .locator('img')
       .evaluateAll(images => Math.max(...images.map(image => image.getBoundingClientRect().width)));
   await expect.poll(widest).toBe(390);
-  await phone.inspect('photos');
+  await phone.inspectRoute('Photos');
   await phone.page.mouse.dblclick(195, 420, { delay: 30 });
   await expect.poll(widest).toBeGreaterThan(700);
   await phone.tap('Close');
@@ -144,6 +144,7 @@ test('the detail screen shows the facts, zooms, plays its video and counts one v
   await expect
     .poll(() => phone.page.locator('video').evaluate(video => video.currentTime))
     .toBeGreaterThan(0);
+  await phone.inspectRoute('Video');
   const stored = async () => (await seedContext().collections.listings.doc(listingId).get()).data();
   await expect.poll(async () => (await stored()).viewCount).toBe(1);
 });
@@ -178,5 +179,5 @@ test('launches are compared with the best marked, and a fifth is refused', async
   await phone.tap('Compare');
   await phone.sees('Four launches fit side by side.');
   await phone.lacks('₹65 lakh');
-  await phone.inspect('compare');
+  await phone.inspectRoute('Compare');
 });

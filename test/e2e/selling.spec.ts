@@ -36,7 +36,7 @@ test('9: a video of 3 min 10 s is refused, from the camera and the gallery @acce
   await phone.sees(/3:1\d \/ 3:00/);
   await phone.tap('Stop recording');
   await phone.sees(TOO_LONG);
-  await phone.inspect('camera');
+  await phone.inspectRoute('Camera');
   await phone.tap('Close');
   await phone.lacks(TOO_LONG);
 
@@ -173,7 +173,7 @@ test('a launch is asked what fits it, and what is typed is read or explained', a
   await phone.type('Coordinates', `17°27'45.0"N 78°21'27.0"E`);
   await phone.inspect('editor-pin');
   await phone.tap('Done');
-  await phone.inspect('editor-place');
+  await phone.inspectRoute('ListingEditor');
   await phone.tap('Next');
 
   await phone.type('Area', '238 sq. Yards');
@@ -245,7 +245,7 @@ test('the dashboard shows views, and reorders, withdraws, relists, duplicates an
   await expect(phone.button('Photo 1')).toHaveCount(0);
   await phone.back();
   await phone.sees('Bright corner flat', 'Draft · 1');
-  await phone.inspect('dashboard');
+  await phone.inspectRoute('SellerDashboard');
   await phone.choose('Live · 1');
   await expect(phone.all('holding')).toHaveCount(1);
 

@@ -18,7 +18,7 @@ test('5: the shortlist opens offline, also after a restart @acceptance', async (
   await phone.setOffline(true);
   await phone.tab('Shortlist');
   await phone.sees('Offline.', '₹60 lakh');
-  await phone.inspect('shortlist-offline');
+  await phone.inspectRoute('Shortlist');
 
   await phone.restart();
   await phone.sees('Offline.', '₹60 lakh', 'Saved 1 minute ago.');

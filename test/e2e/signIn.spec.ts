@@ -11,10 +11,10 @@ test('a newcomer signs in, in Telugu, and is still signed in after a restart', a
   baseURL,
 }) => {
   const phone = await newPhone();
-  await phone.inspect('sign-in');
+  await phone.inspectRoute('SignIn');
   await phone.tap('Privacy notice');
   await phone.sees('What we keep, and why');
-  await phone.inspect('privacy');
+  await phone.inspectRoute('Legal');
   await phone.back();
 
   await phone.type('Mobile number', '12345');
@@ -38,7 +38,7 @@ test('a newcomer signs in, in Telugu, and is still signed in after a restart', a
   await phone.page.getByRole('textbox').fill('  లక్ష్మి  దేవి ');
   await phone.page.getByRole('button').last().click();
   await expect(phone.page.getByRole('alert')).toHaveCount(1);
-  await phone.inspect('welcome-te');
+  await phone.inspectRoute('Welcome');
   await consent.click();
   await phone.page.getByRole('button').last().click();
   await phone.sees('లక్ష్మి దేవి');
@@ -84,4 +84,16 @@ test('signing out leaves nothing of the user', async ({ newPhone }) => {
   await phone.signIn(await aSeeker('Imran Khan'));
   await phone.sees('Hello, Imran Khan');
   await expect(phone.control('radio', 'Buy')).toBeChecked();
+});
+
+test('a user whose profile does not load can sign out', async ({ newPhone }) => {
+  const phone = await newPhone();
+  const account = await aSeeker();
+  await phone.page.route(/Firestore\/Listen/, route => route.abort());
+  await phone.page.evaluate(number => window.pakka.signIn(number), account.phone);
+  await phone.setOffline(true);
+  await phone.sees('This did not load');
+  await phone.inspectRoute('Arrival');
+  await phone.tap('Sign out');
+  await phone.sees('Mobile number');
 });

@@ -29,7 +29,7 @@ async function submitFlat(seller) {
 test('1: with no listings, search says so @acceptance', async ({ newPhone }) => {
   const seeker = await newPhone(await aSeeker());
   await seeker.sees(NO_MATCH);
-  await seeker.inspect('home-empty');
+  await seeker.inspectRoute('Tabs');
 });
 
 test('2: a submitted flat is pending at ₹5,000/sq ft @acceptance', async ({ newPhone }) => {
@@ -89,19 +89,19 @@ test('a seeker gets verified, lists a flat, and another user finds it', async ({
   await seller.tab('Profile');
   await seller.choose('Sell or let');
   await seller.sees('Not verified yet');
-  await seller.inspect('profile');
+  await seller.inspectRoute('Profile');
   await seller.tap(/^Seller verification/);
   await seller.tap(/^Type of ID/);
   await seller.choose('PAN card');
   await addPaper(seller, 'Photo ID');
-  await seller.inspect('verification-form');
+  await seller.inspectRoute('SellerVerification');
   await seller.tap('Send for verification');
   await seller.sees('Waiting for a reviewer');
 
   const reviewer = await newPhone(await aReviewer());
   await openQueue(reviewer, 'Sellers');
   await reviewer.tap(/^Lakshmi Devi/);
-  await reviewer.inspect('review-seller');
+  await reviewer.inspectRoute('ReviewSeller');
   await reviewer.tap('Verify');
 
   await seller.sees('You are verified');
@@ -113,16 +113,16 @@ test('a seeker gets verified, lists a flat, and another user finds it', async ({
 
   await reviewer.choose(/^Listings/);
   await reviewer.sees('₹60 lakh');
-  await reviewer.inspect('review-queue');
+  await reviewer.inspectRoute('ReviewQueue');
   await reviewer.tap(/₹60 lakh/);
   await reviewer.sees('What the seller says');
-  await reviewer.inspect('review-listing');
+  await reviewer.inspectRoute('ReviewListing');
   const deed = reviewer.page.waitForResponse(
     response => response.request().resourceType() === 'image' && response.url().includes('?'),
   );
   await reviewer.tap('Sale deed');
   expect((await deed).status()).toBe(200);
-  await reviewer.inspect('paper');
+  await reviewer.inspectRoute('Paper');
   await reviewer.back();
   await enterChecks(reviewer, { rera: 'Not applicable' });
   await reviewer.tap('Approve');

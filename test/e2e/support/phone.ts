@@ -81,4 +81,10 @@ export class Phone {
   }
 
   inspect = name => inspectScreen(this, name);
+
+  /** Inspects the screen of `routeName`. screenCoverage.spec.ts requires one call for each route. */
+  async inspectRoute(routeName) {
+    await expect(this.all(`screen-${routeName}`)).toBeVisible();
+    await this.inspect(routeName);
+  }
 }
