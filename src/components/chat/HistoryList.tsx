@@ -43,14 +43,15 @@ export default function HistoryList<Item extends HistoryRow>({
   const anchorIndex = items.findIndex(({ id }) => id === anchorId);
   const scrollToAnchor = (): void => {
     if (anchorIndex < 0 || releasedAnchorId.current === anchorId) return;
-    void listRef.current?.scrollToIndex({ index: anchorIndex, animated: true });
+    // An animated scroll stops short when a row changes height on the way.
+    void listRef.current?.scrollToIndex({ index: anchorIndex, animated: false });
   };
   const renderAnchoredItem: ListRenderItem<Item> = info => (
     <View onLayout={() => info.index >= anchorIndex && scrollToAnchor()}>{renderItem(info)}</View>
   );
   // An anchor far below the viewport is not rendered, so it fires no layout event.
   const handleAnchorChange = useEffectEvent(scrollToAnchor);
-  useEffect(() => handleAnchorChange(), [anchorId]);
+  useEffect(() => handleAnchorChange(), [anchorId, items.length]);
 
   if (items.length === 0)
     return <Scroller>{history.rows ? empty : <NotLoaded query={history.query} />}</Scroller>;
