@@ -55,7 +55,7 @@ const composeEnglish: Composer = ({ kind, locality, facing, ...facts }) => {
 };
 
 const composeHindi: Composer = ({ kind, locality, facing, ...facts }) => {
-  const offer = facts.isSale ? 'बिक्री के लिए' : 'किराए के लिए';
+  const offer = facts.isSale ? 'बिक्री के लिए' : 'किराये के लिए';
   const furnishings = { unfurnished: 'बिना फ़र्नीचर का', semi: 'सेमी-फ़र्निश्ड', furnished: 'फ़र्निश्ड' };
   return {
     title: `${locality} में ${offer} ${facing ? `${facing} मुखी ` : ''}${kind}`,

@@ -33,7 +33,7 @@ export function useAdvisor(lang: Language | null): Advisor {
   const toast = useToast();
   const history = useHistory<AdvisorTurn>(buildAdvisorTurnsQuery(useProfile().id));
   const [, setComposerText] = useComposerText(ADVISOR_CONVERSATION_ID);
-  const [askAdvisor, { isLoading }] = useAskAdvisorMutation();
+  const [askAdvisor, { isLoading, isError, originalArgs }] = useAskAdvisorMutation();
   const [pendingTurn, setPendingTurn] = useState<PendingTurn | null>(null);
   const stored = [...(history.rows ?? [])].reverse();
   if (stored.some(({ id }) => id === pendingTurn?.id)) setPendingTurn(null);
@@ -43,9 +43,13 @@ export function useAdvisor(lang: Language | null): Advisor {
     turns: pendingTurn ? [...stored, pendingTurn] : stored,
     isBusy: isLoading,
     async sendTurn(text, kind = 'message') {
-      const turnId = newId(firebase);
-      setPendingTurn({ id: turnId, text, role: 'pending' });
-      const { error } = await askAdvisor({ turnId, text, lang, kind });
+      // Resending a failed turn reuses its id, in case only the response was lost.
+      const isRetry = isError && originalArgs?.text === text;
+      const input = isRetry
+        ? { ...originalArgs, lang }
+        : { turnId: newId(firebase), text, lang, kind };
+      setPendingTurn({ id: input.turnId, text, role: 'pending' });
+      const { error } = await askAdvisor(input);
       if (!error) return;
       setPendingTurn(null);
       if (kind !== 'suggestion') setComposerText(text);

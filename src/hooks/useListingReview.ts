@@ -35,8 +35,7 @@ export function useListingReview(listing: Listing, previous: PreviousReview | nu
   const toast = useToast();
   const reviewerId = useProfile().id;
   const [findNextListing] = useLazyNextPendingListingQuery();
-  // A reason that cleared one pin says nothing about another.
-  const note = previous?.changedParts.includes('pin') ? '' : (previous?.note ?? '');
+  const note = previous?.note ?? '';
   const initial: Values = {
     checks: previous?.checks ?? {},
     note,

@@ -13,10 +13,10 @@ import type { Dossier } from '../../services/listings';
 import { useDeclineOrderMutation, useRecordFindingsMutation } from '../../store/api/reportApi';
 import { findingDraftChanged } from '../../store/slices/findingDraftsSlice';
 import ActionButton from '../kit/ActionButton';
+import ButtonRow from '../kit/ButtonRow';
 import Notice from '../kit/Notice';
 import Page from '../kit/Page';
 import RefusalNotice from '../kit/RefusalNotice';
-import Row from '../kit/Row';
 import Scroller from '../kit/Scroller';
 import Words from '../kit/Words';
 import Headline from '../listing/Headline';
@@ -37,7 +37,7 @@ export default function OrderCase({ orderId, dossier, earlier }: Props): ReactEl
   const dispatch = useAppDispatch();
   const toast = useToast();
   const { id: listingId, revision } = dossier.listing;
-  const form = useFindingsForm(listingId, earlier?.findings);
+  const { form, isDraftOutdated } = useFindingsForm(dossier.listing, earlier?.findings);
   const [recordFindings, { isLoading, error }] = useRecordFindingsMutation();
   const [declineOrder] = useDeclineOrderMutation();
   const [isDeclining, setIsDeclining] = useState(false);
@@ -45,7 +45,7 @@ export default function OrderCase({ orderId, dossier, earlier }: Props): ReactEl
   const closeCase = (message: string): void => {
     toast.success(message);
     navigation.goBack();
-    dispatch(findingDraftChanged({ listingId, values: null }));
+    dispatch(findingDraftChanged({ listingId, draft: null }));
   };
   const sendFindings = form.handleSubmit(
     async findings => {
@@ -58,7 +58,7 @@ export default function OrderCase({ orderId, dossier, earlier }: Props): ReactEl
   const footer = (
     <>
       <RefusalNotice error={error} />
-      <Row>
+      <ButtonRow>
         <ActionButton
           fill
           needsNetwork
@@ -73,13 +73,14 @@ export default function OrderCase({ orderId, dossier, earlier }: Props): ReactEl
           busy={isLoading}
           onPress={sendFindings}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 
   return (
     <Page title={t('reportWords.title')} footer={footer}>
       <Scroller>
+        {isDraftOutdated && <Notice tone="caution" text={t('review.draftOutdated')} />}
         <Headline details={dossier.listing} />
         <ClaimsSlab {...dossier} />
         {earlier && (

@@ -95,6 +95,8 @@ export const review = inEveryLanguage({
       reviewerGranted: 'Reviewer added',
       reviewerRevoked: 'Reviewer removed',
     },
+    draftOutdated:
+      'The listing changed after you began. Check each finding against it again, and tap its result.',
   },
   hi: {
     title: 'समीक्षा कतार',
@@ -148,7 +150,7 @@ export const review = inEveryLanguage({
       papersMissing: 'काग़ज़ अधूरे',
       detailsMismatch: 'विवरण अलग',
       photosUnsuitable: 'ग़लत फ़ोटो',
-      duplicate: 'पहले से सूचीबद्ध',
+      duplicate: 'पहले से लिस्ट है',
     },
     changes: 'क्या बदला',
     changesNote: 'पिछली जाँचें नीचे भरी हुई हैं।',
@@ -158,7 +160,7 @@ export const review = inEveryLanguage({
     after: 'अब',
     signalsTitle: 'इन पर ध्यान दें',
     signals: {
-      sameProperty: 'इसी संपत्ति जैसी दूसरी लिस्टिंग: {{total}}',
+      sameProperty: 'इसी प्रॉपर्टी जैसी दूसरी लिस्टिंग: {{total}}',
       samePhoto: 'इसी फ़ोटो वाली दूसरी लिस्टिंग: {{total}}',
       reraConflict: 'इसी RERA ID पर दूसरे बिल्डर के लॉन्च: {{total}}',
       manyListings: 'इस “मालिक” की {{total}} सक्रिय लिस्टिंग हैं।',
@@ -183,6 +185,7 @@ export const review = inEveryLanguage({
       reviewerGranted: 'समीक्षक जोड़ा',
       reviewerRevoked: 'समीक्षक हटाया',
     },
+    draftOutdated: 'आपके शुरू करने के बाद लिस्टिंग बदली है। हर नतीजा दोबारा जाँचें और उसे दबाएँ।',
   },
   te: {
     title: 'సమీక్ష క్యూ',
@@ -271,5 +274,6 @@ export const review = inEveryLanguage({
       reviewerGranted: 'సమీక్షకుల చేర్పు',
       reviewerRevoked: 'సమీక్షకుల తొలగింపు',
     },
+    draftOutdated: 'మీరు మొదలుపెట్టాక లిస్టింగ్ మారింది. ప్రతి ఫలితాన్ని మళ్లీ సరిచూసి నొక్కండి.',
   },
 });

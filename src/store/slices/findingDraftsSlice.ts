@@ -7,16 +7,22 @@ export type FindingsForm = Record<
   Omit<Finding, 'result' | 'checkedOn'> & { result: FindingResult | null; checkedOn: string | null }
 >;
 
+interface FindingDraft {
+  /** The listing's revision when the checks were made. */
+  revision: number;
+  values: FindingsForm;
+}
+
 /** A reviewer's unsent findings, by listing id. A title check takes longer than the app stays open. */
 export const findingDraftsSlice = createSlice({
   name: 'findingDrafts',
-  initialState: {} as Record<string, FindingsForm>,
+  initialState: {} as Record<string, FindingDraft>,
   reducers: {
     findingDraftChanged(
       drafts,
-      { payload }: PayloadAction<{ listingId: string; values: FindingsForm | null }>,
+      { payload }: PayloadAction<{ listingId: string; draft: FindingDraft | null }>,
     ) {
-      if (payload.values) drafts[payload.listingId] = payload.values;
+      if (payload.draft) drafts[payload.listingId] = payload.draft;
       else delete drafts[payload.listingId];
     },
   },
