@@ -62,6 +62,12 @@ module.exports = [
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // Tests are not type-checked, so this is what finds an import of a name that has moved.
+  {
+    files: ['test/**'],
+    rules: { 'import-x/named': 'error' },
+    settings: { 'import-x/ignore': ['node_modules'] },
+  },
   {
     files: ['App.tsx', 'src/**', 'domain/**'],
     ignores: ['src/device/**'],

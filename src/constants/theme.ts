@@ -1,27 +1,20 @@
 import type { TextStyle } from 'react-native';
+import { BASE_COLORS } from '../../domain/baseColors';
 
 const colors = {
+  ...BASE_COLORS,
   page: '#ECECEC',
-  slab: '#FFFFFF',
-  tile: '#F3F3F3',
   emptyPhoto: '#E3E5E8',
-  divider: '#E5E7EB',
   /** Reaches 3:1 on white, for the edge of a control. */
   outline: '#8D95A7',
   clear: 'transparent',
 
-  ink: '#111827',
-  muted: '#5F6572',
   onFill: '#FFFFFF',
 
-  green: '#0D7A50',
-  brightGreen: '#11A36A',
   greenTint: '#ECFDF5',
   greenVeil: 'rgba(17, 163, 106, 0.16)',
   mint: '#DCE9E3',
-  red: '#B91C1C',
   redTint: '#FEF2F2',
-  amber: '#8A5A06',
   brightAmber: '#F59E0B',
   amberTint: '#FFF7E6',
   blue: '#1C56CF',
@@ -29,7 +22,6 @@ const colors = {
   water: '#8EC5F0',
   waterBuffer: '#FBDDA4',
 
-  night: '#14191D',
   nightRaised: '#2B3038',
   onNightMuted: '#A1A3A5',
   black: '#000000',

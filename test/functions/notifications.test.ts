@@ -41,3 +41,21 @@ test('an unregistered token is deleted', async () => {
   const { seller } = await approveListing();
   expect(await readAll(`users/${seller.id}/pushTokens`)).toEqual([]);
 });
+
+test("a seller's verification is pushed", async () => {
+  const user = await backend.addUser();
+  const proofs = [{ kind: 'photoId', storagePath: backend.media.upload(user, 'paper') }];
+  await backend.call(
+    'applyAsSeller',
+    { sellerKind: 'owner', name: 'Meera', idKind: 'pan', agentReraId: null, proofs },
+    user,
+  );
+  await backend.call(
+    'decideSeller',
+    { userId: user.id, revision: 1, verdict: 'verify', reason: '' },
+    await addReviewer(),
+  );
+  expect(push.getMessages(user)).toMatchObject([
+    { title: 'You are a verified seller', url: 'pakka://verification' },
+  ]);
+});

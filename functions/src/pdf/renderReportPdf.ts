@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { BASE_COLORS } from '../../../domain/baseColors';
 import type { Language } from '../../../domain/language';
 import { indianDay, type Millis } from '../../../domain/time';
 import {
@@ -34,31 +35,19 @@ export interface ReportContent {
 
 type Pdf = PDFKit.PDFDocument;
 
-const COLORS = {
-  ink: '#111827',
-  muted: '#5F6572',
-  rule: '#E5E7EB',
-  tile: '#F3F3F3',
-  night: '#14191D',
-  white: '#FFFFFF',
-  brand: '#11A36A',
-  green: '#0D7A50',
-  amber: '#8A5A06',
-  red: '#B91C1C',
-};
 const RESULT_COLORS = {
-  clear: COLORS.green,
-  concern: COLORS.amber,
-  serious: COLORS.red,
-  unverified: COLORS.amber,
-  na: COLORS.muted,
+  clear: BASE_COLORS.green,
+  concern: BASE_COLORS.amber,
+  serious: BASE_COLORS.red,
+  unverified: BASE_COLORS.amber,
+  na: BASE_COLORS.muted,
 };
-const BAND_COLORS = { high: COLORS.green, medium: COLORS.amber, low: COLORS.red };
+const BAND_COLORS = { high: BASE_COLORS.green, medium: BASE_COLORS.amber, low: BASE_COLORS.red };
 
-const HEADING = { size: 13, color: COLORS.ink, isBold: true };
-const LABEL = { size: 10, color: COLORS.ink, isBold: true };
-const BODY = { size: 10, color: COLORS.ink };
-const CAPTION = { size: 8.5, color: COLORS.muted };
+const HEADING = { size: 13, color: BASE_COLORS.ink, isBold: true };
+const LABEL = { size: 10, color: BASE_COLORS.ink, isBold: true };
+const BODY = { size: 10, color: BASE_COLORS.ink };
+const CAPTION = { size: 8.5, color: BASE_COLORS.muted };
 
 const MARGIN = 48;
 const FULL_WIDTH = { x: MARGIN, width: 499 };
@@ -74,10 +63,10 @@ function reserveHeight(pdf: Pdf, height: number): void {
 
 function drawHeader(pdf: Pdf, { property, lang, issuedAt }: ReportContent): void {
   const words = REPORT_VOCABULARY[lang];
-  pdf.rect(0, 0, pdf.page.width, 104).fill(COLORS.night);
+  pdf.rect(0, 0, pdf.page.width, 104).fill(BASE_COLORS.night);
   pdf.y = 24;
-  writeText(pdf, 'Pakka', { ...HEADING, color: COLORS.brand }, FULL_WIDTH);
-  writeText(pdf, words.title, { size: 24, color: COLORS.white, isBold: true }, FULL_WIDTH);
+  writeText(pdf, 'Pakka', { ...HEADING, color: BASE_COLORS.brightGreen }, FULL_WIDTH);
+  writeText(pdf, words.title, { size: 24, color: BASE_COLORS.slab, isBold: true }, FULL_WIDTH);
 
   const facts = [
     wordArea(property.areaSqft, lang),
@@ -102,7 +91,7 @@ function drawScore(pdf: Pdf, { findings, lang }: ReportContent): void {
     .save()
     .lineWidth(10)
     .rotate(-90, { origin: [centerX, centerY] });
-  pdf.circle(centerX, centerY, radius).stroke(COLORS.rule);
+  pdf.circle(centerX, centerY, radius).stroke(BASE_COLORS.divider);
   if (score > 0) {
     // PDFKit starts a circle at its left edge.
     pdf
@@ -144,13 +133,13 @@ function drawCheck(pdf: Pdf, { findings, lang }: ReportContent, check: TitleChec
   writeText(pdf, finding.note, BODY, MAIN_COLUMN);
   writeText(pdf, formatProvenance(finding, lang), CAPTION, MAIN_COLUMN);
   pdf.y += 6;
-  pdf.rect(MARGIN, pdf.y, FULL_WIDTH.width, 0.5).fill(COLORS.rule);
+  pdf.rect(MARGIN, pdf.y, FULL_WIDTH.width, 0.5).fill(BASE_COLORS.divider);
 }
 
 function drawSection(pdf: Pdf, content: ReportContent, section: ReportSection): void {
   reserveHeight(pdf, 110);
   const top = pdf.y + 14;
-  pdf.roundedRect(MARGIN, top, FULL_WIDTH.width, 30, 8).fill(COLORS.tile);
+  pdf.roundedRect(MARGIN, top, FULL_WIDTH.width, 30, 8).fill(BASE_COLORS.tile);
   pdf.y = top + 7;
   writeText(
     pdf,
@@ -168,7 +157,7 @@ function drawParagraph(pdf: Pdf, title: string, text: string): void {
   reserveHeight(pdf, 100);
   pdf.y += 18;
   writeText(pdf, title, HEADING, FULL_WIDTH);
-  writeText(pdf, text, { ...BODY, color: COLORS.muted }, FULL_WIDTH);
+  writeText(pdf, text, { ...BODY, color: BASE_COLORS.muted }, FULL_WIDTH);
 }
 
 function drawFooters(pdf: Pdf, { reference, lang }: ReportContent): void {
