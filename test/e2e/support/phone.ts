@@ -67,7 +67,12 @@ export class Phone {
 
   /** Does something, and waits until Firestore has taken the write that it causes. */
   async saving(action) {
-    const committed = this.page.waitForResponse(/documents:commit/);
+    // The app commits its push token by itself, shortly after sign-in.
+    const committed = this.page.waitForResponse(
+      response =>
+        response.url().includes('documents:commit') &&
+        !response.request().postData().includes('/pushTokens/'),
+    );
     await action();
     expect((await committed).ok()).toBe(true);
   }
